@@ -1,0 +1,8 @@
+export interface Clock {
+  /** Returns the current time in epoch milliseconds. */
+  now(): number;
+}
+
+export const CLOCK = Symbol('CLOCK');
+
+export const systemClock: Clock = { now: () => Date.now() };
