@@ -4,19 +4,20 @@ import { Gateway } from './feed/gateway';
 import { createServerEnv, type Product } from './feed/products';
 import { RequestLog, type LoggedRequest } from './feed/request-log';
 import { createFeedServer } from './feed/server';
-import { createDisruptedSources, createPunctualSource } from './live/network-source';
+import { createDisruptedNetwork, createPunctualNetwork } from './live/live-network';
 import type { ScriptedTrain, TrainChanges } from './live/script';
 import { ScriptedSource } from './live/scripted-source';
-import { createNetwork, type NetworkName } from './network/network';
+import { buildSampleSchedules } from './network/sample-network';
 import { getStation } from './network/stations';
 import { createTimetableZip } from './timetable/zip';
 
 export interface StandInOptions {
   clock: Clock;
-  network: NetworkName;
+  /** 'empty' has the stations and links, but only scripted trains. */
+  network: 'sample' | 'empty';
   /** Selects which network trains are disrupted. Default: 1. */
   seed?: number;
-  /** False runs every network train to schedule, with no notices. Default: true. */
+  /** False runs every network train to schedule, with no notices. Default: true for 'sample'. */
   disruption?: boolean;
   /** False turns off the 429 for bursts. Default: true. */
   burstLimit?: boolean;
@@ -46,11 +47,12 @@ export interface StandIn {
 
 /** Starts a stand-in for National Rail's staff feed and timetable download, on loopback. */
 export async function startStandIn(options: StandInOptions): Promise<StandIn> {
-  const { clock, seed = 1, disruption = true, burstLimit = true, port = 0 } = options;
-  const network = createNetwork(options.network);
-  const networkSources = disruption
-    ? createDisruptedSources(network, seed)
-    : [createPunctualSource(network)];
+  const isSample = options.network === 'sample';
+  const { clock, seed = 1, disruption = isSample, burstLimit = true, port = 0 } = options;
+  const schedules = isSample ? buildSampleSchedules() : [];
+  const network = disruption
+    ? createDisruptedNetwork(schedules, seed)
+    : createPunctualNetwork(schedules);
   const scriptedSource = new ScriptedSource(clock);
   const noticesByCrs = new Map<string, readonly string[]>();
   const faults = new FaultInjector();
@@ -58,14 +60,14 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
 
   const server = createFeedServer({
     clock,
-    sources: [scriptedSource, ...networkSources],
+    sources: [scriptedSource, ...network.sources],
     gateway: new Gateway(burstLimit),
     faults,
     requestLog,
-    getNotices: (crs) => noticesByCrs.get(crs) ?? [],
+    getNotices: (crs) => noticesByCrs.get(crs) ?? network.getNotices(crs, clock.now()),
     createTimetableZip: () =>
       createTimetableZip({
-        schedules: [...network.index.schedules, ...scriptedSource.index.schedules],
+        schedules: [...schedules, ...scriptedSource.index.schedules],
         now: clock.now(),
       }),
   });

@@ -14,6 +14,7 @@ export function spawnExpo({ port, apiUrl, isLan }: ExpoOptions): ChildProcess {
   const hostFlag = isLan ? '--lan' : '--localhost';
   return spawn(process.execPath, [cliPath, 'start', hostFlag, '--port', String(port)], {
     cwd: APP_DIRECTORY,
+    // Expo shows its QR code only on a terminal.
     stdio: 'inherit',
     env: {
       ...process.env,
@@ -21,8 +22,8 @@ export function spawnExpo({ port, apiUrl, isLan }: ExpoOptions): ChildProcess {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_BONJOUR: '0',
-      // Headless mode skips the DevTools download, but also hides the QR code that a phone needs.
-      EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
+      // Stops Expo from downloading the DevTools shell at start.
+      EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_ENVIRONMENT_LABEL: 'Sample data',
     },

@@ -5,12 +5,14 @@ export interface ServiceOptions {
   stops?: string;
   /** Minutes between trains by day. Default: 30. */
   headway?: number;
-  /** The minute of the day of the first outbound and first inbound train. Default: seeded. */
+  /** The minute of the day of the first outbound and first inbound train. Default: calculated. */
   firstMinutes?: [outbound: number, inbound: number];
   /** CRS:outbound/inbound entries, such as 'TWY:3/4 RDG:14'. Default: seeded. */
   platforms?: string;
   /** Half of the train divides at the first of these stations outbound, and joins inbound. */
   portion?: string;
+  /** The line closes now and then, and buses replace its trains. */
+  hasReplacementBuses?: boolean;
 }
 
 /** Trains that run in both directions at a fixed interval. */

@@ -32,7 +32,8 @@ export function buildPattern(
   direction: Direction,
 ): Pattern {
   const { mode, category, speedKph, stopPenaltyMinutes } = PROFILES[service.profile];
-  const routeKey = `${service.operatorCode}:${service.profile}:${route.length}`;
+  const { operatorCode, hasReplacementBuses } = service;
+  const routeKey = `${operatorCode}:${service.profile}:${route.length}`;
   const calls: Call[] = [];
 
   function addCall(crs: string, kind: CallKind, arrival: number, departure = arrival): void {
@@ -65,5 +66,5 @@ export function buildPattern(
       addCall(point.crs, 'stop', arrival, elapsedMinutes);
     }
   }
-  return { operatorCode: service.operatorCode, mode, category, calls };
+  return { operatorCode, mode, category, calls, hasReplacementBuses };
 }

@@ -27,8 +27,8 @@ const express = {
 } as const;
 
 export const PROFILES = {
-  highSpeed: { ...express, speedKph: 165, dwellMinutes: 2 },
-  intercity: { ...express, speedKph: 135 },
+  highSpeed: { ...express, speedKph: 155, dwellMinutes: 2 },
+  intercity: { ...express, speedKph: 130 },
   fast: { ...express, speedKph: 112, stopPenaltyMinutes: 1.5 },
   regional: { ...express, speedKph: 90, stopPenaltyMinutes: 1.5 },
   outer: { ...stopping, speedKph: 115 },

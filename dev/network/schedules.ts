@@ -1,9 +1,9 @@
 import { getItem } from '../arrays';
-import { createRandom } from '../random';
 import { MINUTES_PER_DAY } from '../schedule/london-time';
 import { addAssociation, formatUid, type Pattern, type Schedule } from '../schedule/model';
 import { resolveRoute, splitCodes, type Corridor, type RoutePoint, type Service } from './corridor';
 import { buildPattern, type Direction } from './patterns';
+import { SlotAllocator } from './slot-allocator';
 
 /** The default interval by day, and the shortest by night. */
 export const BASE_HEADWAY_MINUTES = 30;
@@ -71,18 +71,18 @@ function createPortionScheduler(
   };
 }
 
-/** Expands `corridors` into daily schedules, whose UIDs start with `uidLetter`. */
-export function buildSchedules(corridors: readonly Corridor[], uidLetter: string): Schedule[] {
+/** Expands `corridors` into daily schedules. */
+export function buildSchedules(corridors: readonly Corridor[]): Schedule[] {
   const schedules: Schedule[] = [];
   const addSchedule: AddSchedule = (pattern, departureMinute) => {
-    const uid = formatUid(uidLetter, schedules.length + 1);
+    const uid = formatUid('C', schedules.length + 1);
     const schedule = { uid, pattern, departureMinute, associations: [] };
     schedules.push(schedule);
     return schedule;
   };
 
+  const slots = new SlotAllocator();
   for (const corridor of corridors) {
-    const random = createRandom(corridor.name);
     for (const service of corridor.services) {
       const { stops, portion, firstMinutes, headway = BASE_HEADWAY_MINUTES } = service;
       for (const [index, direction] of DIRECTIONS.entries()) {
@@ -90,7 +90,8 @@ export function buildSchedules(corridors: readonly Corridor[], uidLetter: string
         const addTrain = portion
           ? createPortionScheduler(service, splitCodes(portion), pattern, direction, addSchedule)
           : (minute: number) => addSchedule(pattern, minute);
-        const firstMinute = firstMinutes?.[index] ?? random.nextInteger(0, headway - 1);
+        const firstMinute = firstMinutes?.[index] ?? slots.findFirstMinute(pattern, headway);
+        slots.reserveSlots(pattern, firstMinute, headway);
         for (const minute of getDepartureMinutes(firstMinute, headway)) addTrain(minute);
       }
     }

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../arrays';
 import type { EpochDay } from './london-time';
 
 export type Mode = 'train' | 'bus' | 'ferry';
@@ -34,6 +35,7 @@ export interface Pattern {
   /** Stopping, express, sleeper, replacement bus, scheduled bus, ship. */
   category: 'OO' | 'XX' | 'XZ' | 'BR' | 'BS' | 'SS';
   calls: readonly Call[];
+  hasReplacementBuses?: boolean;
 }
 
 export interface Schedule {
@@ -75,4 +77,10 @@ export function getTiploc({ crs, kind }: Pick<Call, 'crs' | 'kind'>): string {
 export function getHeadcode({ pattern, uid }: Schedule): string {
   if (pattern.mode !== 'train') return '0B00';
   return `${pattern.category === 'OO' ? 2 : 1}${uid.charAt(0)}${uid.slice(-2)}`;
+}
+
+export function groupByPattern(schedules: readonly Schedule[]): Map<Pattern, Schedule[]> {
+  const schedulesByPattern = new Map<Pattern, Schedule[]>();
+  for (const schedule of schedules) appendToGroup(schedulesByPattern, schedule.pattern, schedule);
+  return schedulesByPattern;
 }

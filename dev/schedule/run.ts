@@ -28,7 +28,7 @@ export function isOperating({ schedule, day }: Run): boolean {
   return afterMs <= beforeMs;
 }
 
-/** Returns the instant of the origin departure. A train keeps its origin's UTC offset throughout. */
+/** Returns the instant of the origin departure, whose UTC offset the train keeps throughout. */
 export function getOriginInstant({ schedule, day }: Run): number {
   const { beforeMs, afterMs } = getDayOffsets(day);
   const isAfterChange = getDepartureHour(schedule) > CLOCK_CHANGE_HOUR || schedule.isInRepeatedHour;

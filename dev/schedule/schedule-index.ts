@@ -1,6 +1,6 @@
 import { appendToGroup } from '../arrays';
 import { getLondonDay, MINUTE_MS } from './london-time';
-import { CALL_KINDS, type Pattern, type Schedule } from './model';
+import { CALL_KINDS, groupByPattern, type Schedule } from './model';
 import { getOriginInstant, isOperating, parseRid, type Run } from './run';
 
 export interface Departure {
@@ -21,12 +21,8 @@ export class ScheduleIndex {
   private readonly boardingPointsByCrs = new Map<string, BoardingPoint[]>();
 
   constructor(readonly schedules: readonly Schedule[]) {
-    const schedulesByPattern = new Map<Pattern, Schedule[]>();
-    for (const schedule of schedules) {
-      this.scheduleByUid.set(schedule.uid, schedule);
-      appendToGroup(schedulesByPattern, schedule.pattern, schedule);
-    }
-    for (const [pattern, patternSchedules] of schedulesByPattern) {
+    for (const schedule of schedules) this.scheduleByUid.set(schedule.uid, schedule);
+    for (const [pattern, patternSchedules] of groupByPattern(schedules)) {
       for (const [callIndex, call] of pattern.calls.entries()) {
         if (!CALL_KINDS[call.kind].canBoard) continue;
         appendToGroup(this.boardingPointsByCrs, call.crs, {

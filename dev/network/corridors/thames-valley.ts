@@ -37,16 +37,16 @@ export const thamesValleyCorridors = [
     TO_DIDCOT,
     defineService('GW', 'outer', 8, {
       stops: 'PAD SLO MAI-DID',
-      firstMinutes: [27, 6],
+      firstMinutes: [5, 23],
       platforms: `PAD:11/12 ${RELIEF_PLATFORMS} RDG:12/15 DID:3`,
     }),
   ),
   defineCorridor(
     'Oxford and the Cotswolds',
     `${TO_DIDCOT} APF CUM RAD OXF HND CME FIN CBY AUW SIP KGM MIM HYB EVE PSH WOP WOS WOF MVL GMV`,
-    defineService('GW', 'highSpeed', 9, {
+    defineService('GW', 'intercity', 9, {
       stops: 'PAD RDG OXF',
-      firstMinutes: [20, 1],
+      firstMinutes: [16, 10],
       platforms: 'PAD:9/10 RDG:9/10 OXF:4/3',
     }),
     defineService('GW', 'intercity', 5, {
@@ -63,7 +63,7 @@ export const thamesValleyCorridors = [
     `${TO_DIDCOT} SWI CPM BTH OLF KYN BRI`,
     defineService('GW', 'highSpeed', 9, {
       stops: 'PAD RDG DID-BTH BRI',
-      firstMinutes: [0, 0],
+      firstMinutes: [0, 15],
       platforms: 'PAD:3/4 RDG:9/10 DID:1/2 SWI:4/3 BTH:1/2 BRI:13',
     }),
   ),
@@ -72,7 +72,7 @@ export const thamesValleyCorridors = [
     `${TO_DIDCOT} SWI BPW STJ NWP CDF BGN PTA NTH SWA`,
     defineService('GW', 'highSpeed', 10, {
       stops: 'PAD RDG SWI BPW NWP-SWA',
-      firstMinutes: [16, 22],
+      firstMinutes: [12, 12],
       platforms: 'PAD:2/5 RDG:8/10 SWI:4/3 CDF:3/1',
     }),
   ),
@@ -82,13 +82,13 @@ export const thamesValleyCorridors = [
     defineService('GW', 'intercity', 9, {
       stops: 'PAD RDG TAU-EXD NTA TOT PLY LSK BOD PAR-CBN SER PNZ',
       headway: 60,
-      firstMinutes: [3, 15],
+      firstMinutes: [3, 24],
       platforms: 'PAD:1 RDG:7/11 EXD:4/5',
     }),
     defineService('GW', 'intercity', 9, {
       stops: 'PAD RDG NBY PEW-TOT PLY',
       headway: 60,
-      firstMinutes: [35, 44],
+      firstMinutes: [35, 57],
       platforms: 'PAD:1 RDG:7/11 EXD:4/5',
     }),
   ),
@@ -105,12 +105,15 @@ export const thamesValleyCorridors = [
   defineCorridor(
     'Henley branch',
     'TWY WGV SHI HOT',
-    defineService('GW', 'rural', 2, { platforms: 'TWY:5 WGV:1 SHI:1 HOT:1' }),
+    defineService('GW', 'rural', 2, {
+      platforms: 'TWY:5 WGV:1 SHI:1 HOT:1',
+      hasReplacementBuses: true,
+    }),
   ),
   defineCorridor(
     'Marlow branch',
     'MAI FZP COO BNE MLW',
-    defineService('GW', 'rural', 2, { platforms: 'MAI:5 MLW:1' }),
+    defineService('GW', 'rural', 2, { platforms: 'MAI:5 MLW:1', hasReplacementBuses: true }),
   ),
   defineCorridor(
     'Windsor branch',
