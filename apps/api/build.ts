@@ -11,6 +11,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     index: 'src/index.ts',
+    'timetable-worker': 'src/timetable/timetable-worker.ts',
   },
   outdir: outputDirectory,
   bundle: true,

@@ -1,0 +1,59 @@
+import compress from '@fastify/compress';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+import type { CommonDependencies } from './common.module';
+import type { Logger } from './logger';
+import { addRateLimit } from './rate-limit';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+function addDefaultHeaders(fastify: FastifyInstance): void {
+  const setSecurityHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    // These affect only HTML documents, and the API sends none.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  fastify.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+}
+
+/** Logs the route pattern and not the URL, which names the caller's stations. */
+function addRequestLog(fastify: FastifyInstance, logger: Logger): void {
+  fastify.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    const durationMs = Math.round(reply.elapsedTime);
+    const fields = { method, route: routeOptions.url, status: reply.statusCode, durationMs };
+    logger.debug(fields, 'Request completed');
+    done();
+  });
+}
+
+export async function registerMiddleware(
+  app: NestFastifyApplication,
+  { settings, clock, logger }: CommonDependencies,
+): Promise<void> {
+  const fastify = app.getHttpAdapter().getInstance();
+  addDefaultHeaders(fastify);
+  if (logger.isLevelEnabled('debug')) addRequestLog(fastify, logger);
+  app.enableCors({
+    origin: settings.corsOrigins,
+    methods: ['GET', 'POST'],
+    allowedHeaders: ['Content-Type', 'If-None-Match'],
+    exposedHeaders: ['ETag', 'Retry-After'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  addRateLimit(fastify, settings.rateLimitPerMinute, clock);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+}

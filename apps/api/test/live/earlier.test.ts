@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertFields } from '../support/assertions';
+import { startServer } from '../support/test-server';
+import { createTrain, createTrainSeries, listDepartureTimes } from '../support/trains';
+
+for (const to of ['PAD', 'none']) {
+  test(`earlier to ${to} adds trains up to 30 minutes after their final arrival`, async (t) => {
+    const trains = createTrainSeries({ first: '06:35', intervalMinutes: 24, count: 5 });
+    const { getBoard } = await startServer(t, { trains });
+
+    const board = await getBoard(`from=RDG&to=${to}&earlier=true`);
+
+    assert.deepEqual(
+      board.services.map(({ stdFrom, status }) => `${stdFrom} ${status}`),
+      ['07:23 departed', '07:47 departed', '08:11 onTime'],
+    );
+    assert.equal(board.truncated, false);
+  });
+}
+
+test('a delay extends the time for which a departed train is listed', async (t) => {
+  const options = { delayMinutes: 70, delayFrom: 'PAD' };
+  const trains = [createTrain('a', 'RDG 06:00, PAD 06:30', options)];
+  const { getBoard } = await startServer(t, { trains });
+
+  const [service] = (await getBoard('from=RDG&to=PAD&earlier=true')).services;
+
+  assert.equal(service.finalArrivalAt, '2027-01-12T07:40:00+00:00');
+});
+
+test("last night's sleeper is listed while it runs beyond the destination", async (t) => {
+  const trains = [
+    createTrain('sleeper', 'EUS 21:15, CRE 23:50, FTW 10:00', { date: '2027-01-11' }),
+    createTrain('local', 'EUS 07:40, CRE 09:10'),
+  ];
+  const { getBoard } = await startServer(t, { trains });
+
+  const board = await getBoard('from=EUS&to=CRE&earlier=true');
+
+  assert.deepEqual(listDepartureTimes(board), ['21:15', '07:40']);
+});
+
+test('a departed replacement bus is listed', async (t) => {
+  const trains = [createTrain('bus', 'RDG 07:00, PAD 08:30', { mode: 'bus' })];
+  const { getBoard } = await startServer(t, { trains });
+
+  const [service] = (await getBoard('from=RDG&to=PAD&earlier=true')).services;
+
+  assertFields(service, { mode: 'bus', status: 'departed' });
+});
+
+test('after limits how far back earlier services go', async (t) => {
+  const trains = createTrainSeries({ first: '07:15', intervalMinutes: 30, count: 3 });
+  const { getBoard } = await startServer(t, { trains });
+
+  const board = await getBoard('from=RDG&to=PAD&earlier=true&after=2027-01-12T07:40');
+
+  assert.deepEqual(listDepartureTimes(board), ['07:45', '08:15']);
+});
+
+test('a frequent service is listed in full', async (t) => {
+  const trains = createTrainSeries({ first: '00:02', intervalMinutes: 6, count: 80 });
+  const { getBoard } = await startServer(t, { trains });
+
+  const board = await getBoard('from=RDG&to=PAD&earlier=true');
+
+  assert.deepEqual(
+    listDepartureTimes(board),
+    trains.slice(-10).map(({ id }) => id),
+  );
+  assert.equal(board.truncated, false);
+});
+
+test('the limit of 12 calls cuts the oldest trains and marks the board truncated', async (t) => {
+  const trains = ['a', 'b'].flatMap((suffix) =>
+    createTrainSeries({ first: '05:00', intervalMinutes: 1, count: 179 }).map((train) => ({
+      ...train,
+      id: train.id + suffix,
+    })),
+  );
+  const { getBoard, standIn } = await startServer(t, { trains });
+  await getBoard('from=RDG&to=none');
+  standIn.resetRequests();
+
+  const board = await getBoard('from=RDG&to=none&earlier=true');
+
+  assert.equal(standIn.getRequestCount(), 12);
+  assert.equal(board.truncated, true);
+  assert.equal(listDepartureTimes(board).filter((time) => time >= '07:39').length, 40);
+});
