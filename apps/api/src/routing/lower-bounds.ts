@@ -1,0 +1,121 @@
+import { getItem } from './collections';
+import { findDistances, GraphBuilder, type Graph } from './graph';
+import type { NetworkLink } from './links';
+import { NO_TIME } from './model';
+import type { Route, StopCalls } from './routes';
+import type { Stop } from './stops';
+
+/** By stop, the least that the rest of a journey costs a passenger who leaves there on a trip. */
+export interface LowerBounds {
+  minutes: Int16Array;
+  penalties: Int16Array;
+}
+
+interface Topology {
+  stops: readonly Stop[];
+  routes: readonly Route[];
+  calls: StopCalls;
+  links: readonly NetworkLink[];
+}
+
+/** Returns the least time that a trip of `route` takes from call `position - 1` to `position`. */
+function getMinHopMinutes(route: Route, position: number, { arrivals, departures }: StopCalls) {
+  let minMinutes = Infinity;
+  for (const { firstCall } of route) {
+    const call = firstCall + position;
+    const start = Math.max(arrivals[call - 1] ?? NO_TIME, departures[call - 1] ?? NO_TIME);
+    const arrival = arrivals[call] ?? NO_TIME;
+    const departure = departures[call] ?? NO_TIME;
+    if (arrival !== NO_TIME) minMinutes = Math.min(minMinutes, arrival - start);
+    if (departure !== NO_TIME) minMinutes = Math.min(minMinutes, departure - start);
+  }
+  return minMinutes;
+}
+
+/** One node per stop. Nobody ever waits in this graph. */
+function createMinutesGraph({ stops, routes, calls, links }: Topology): Graph {
+  const graph = new GraphBuilder(stops.length);
+  stops.forEach(({ station }, stop) => {
+    if (stop === station) return;
+    graph.addEdge(stop, station, 0);
+    graph.addEdge(station, stop, 0);
+  });
+  for (const route of routes) {
+    const { firstCall, lastCall } = getItem(route, 0);
+    for (let call = firstCall + 1; call <= lastCall; call++) {
+      const hopMinutes = getMinHopMinutes(route, call - firstCall, calls);
+      graph.addEdge(calls.stops[call - 1] ?? 0, calls.stops[call] ?? 0, hopMinutes);
+    }
+  }
+  for (const { from, to, alightingMinutes, minMinutes, boardingMinutes } of links) {
+    graph.addEdge(from, to, alightingMinutes + minMinutes + boardingMinutes);
+  }
+  return graph.build();
+}
+
+/** Returns each route's set of stops, except for sets that another one contains. */
+function findMaximalStopSets({ stops, routes, calls }: Topology): Set<number>[] {
+  const stopLists = routes
+    .map((route) => getItem(route, 0))
+    .map(({ firstCall, lastCall }) => calls.stops.subarray(firstCall, lastCall + 1))
+    .sort((a, b) => b.length - a.length);
+  const stopSets: Set<number>[] = [];
+  const setsByStop = stops.map((): Set<number>[] => []);
+  for (const stopList of stopLists) {
+    const overlappingSets = getItem(setsByStop, stopList[0] ?? 0);
+    if (overlappingSets.some((other) => stopList.every((stop) => other.has(stop)))) continue;
+    const stopSet = new Set(stopList);
+    stopSets.push(stopSet);
+    for (const stop of stopSet) getItem(setsByStop, stop).push(stopSet);
+  }
+  return stopSets;
+}
+
+/** One node for boarding at each stop, then one for alighting at each station, then the routes. */
+function createPenaltyGraph(topology: Topology): Graph {
+  const { stops, links } = topology;
+  const graph = new GraphBuilder(2 * stops.length);
+  stops.forEach(({ station, changePenalty }, stop) => {
+    graph.addEdge(stops.length + station, stop, changePenalty);
+  });
+  for (const stopSet of findMaximalStopSets(topology)) {
+    const routeNode = graph.addNode();
+    for (const stop of stopSet) {
+      graph.addEdge(stop, routeNode, 0);
+      graph.addEdge(routeNode, stops.length + getItem(stops, stop).station, 0);
+    }
+  }
+  for (const { from, to, middleLegPenalty } of links) {
+    for (const { stop } of getItem(stops, to).changes) {
+      graph.addEdge(stops.length + from, stop, middleLegPenalty);
+    }
+  }
+  return graph.build();
+}
+
+/** Returns a function that gives the lower bounds towards any destination station. */
+export function createLowerBoundFinder(topology: Topology): (destination: number) => LowerBounds {
+  const minutesGraph = createMinutesGraph(topology);
+  const penaltyGraph = createPenaltyGraph(topology);
+  const { stops, links } = topology;
+
+  return (destination) => {
+    const lastLinks = links.filter((link) => link.to === destination);
+    return {
+      minutes: findDistances(minutesGraph, [
+        { node: destination, distance: 0 },
+        ...lastLinks.map(({ from, alightingMinutes, minMinutes }) => ({
+          node: from,
+          distance: alightingMinutes + minMinutes,
+        })),
+      ]),
+      penalties: findDistances(penaltyGraph, [
+        { node: stops.length + destination, distance: 0 },
+        ...lastLinks.map(({ from, lastLegPenalty }) => ({
+          node: stops.length + from,
+          distance: lastLegPenalty,
+        })),
+      ]),
+    };
+  };
+}
