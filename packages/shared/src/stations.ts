@@ -1,4 +1,4 @@
-import stationRecords from 'uk-railway-stations/stations.json';
+import stationRecords from 'uk-railway-stations/stations.json' with { type: 'json' };
 import * as z from 'zod';
 import { crsSchema } from './primitives';
 

@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+
+if (!/^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set to the http(s) URL of the Rightaway server.');
+}
+
+const APPLICATION_ID = 'uk.rightaway.app';
+
+const config: ExpoConfig = {
+  name: 'Rightaway',
+  slug: 'rightaway',
+  description: 'Live UK train times and a journey planner for commuters.',
+  version: '1.0.0',
+  scheme: 'rightaway',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0F8479',
+    },
+    // Expo's project template requests these permissions, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', lang: 'en-GB', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: '#D9FBF4',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#0B2B30' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { PagerLayout as default } from '@/features/pager';

@@ -1,0 +1,1 @@
+export { JourneyEditorScreen as default } from '@/features/journeys';

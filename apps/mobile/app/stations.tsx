@@ -1,0 +1,1 @@
+export { StationPickerScreen as default } from '@/features/stations';

@@ -1,0 +1,56 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ComponentProps, PropsWithChildren, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing, useColors, useTextLayout } from '@/theme';
+
+/** The gradient canvas, with a centred column that avoids the notch and the keyboard. */
+export function Screen({ children }: PropsWithChildren) {
+  const colors = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={[colors.canvasTop, colors.canvasBottom]}
+      locations={[0, 0.45]}
+      style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {/* Android is edge-to-edge, so its window does not resize for the keyboard either. */}
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
+        {children}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+/** Returns the padding that keeps scrolled content clear of the home indicator and pager bar. */
+export function useContentPadding({ hasPagerBar }: { hasPagerBar: boolean }): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  const { scale } = useTextLayout();
+  const barClearance = hasPagerBar ? sizes.pagerBar * Math.max(1, scale) + spacing.sm : 0;
+  return { paddingHorizontal: spacing.lg, paddingBottom: bottom + barClearance + spacing.xl };
+}
+
+interface ScreenScrollProps extends ComponentProps<typeof ScrollView> {
+  ref?: Ref<ScrollView>;
+  hasPagerBar?: boolean;
+}
+
+export function ScreenScroll({ hasPagerBar = false, ...props }: ScreenScrollProps) {
+  const padding = useContentPadding({ hasPagerBar });
+  return (
+    <ScrollView
+      // Lets a keyboard scroll content that has no focusable control.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.content, padding]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxColumnWidth },
+  content: { flexGrow: 1, gap: spacing.md },
+});

@@ -1,0 +1,64 @@
+import type { ViewProps } from 'react-native';
+import { Column, Pill, Row, Text } from '@/components/ui';
+import { formatSpokenRow, PlatformBadge } from '@/features/trains';
+import { tones, useTextLayout } from '@/theme';
+import type { StopView } from '../model/stopView';
+import { ProgressRail } from './ProgressRail';
+
+interface StopRowProps extends Pick<ViewProps, 'onLayout'> {
+  stop: StopView;
+  isFirst: boolean;
+  isLast: boolean;
+  isLive: boolean;
+}
+
+export function StopRow({ stop, onLayout, ...railProps }: StopRowProps) {
+  const { isCompact } = useTextLayout();
+  const { name, status, action, isCancelled, progress } = stop;
+  const isMuted = isCancelled || progress === 'beyond' || progress === 'leaving';
+  const time = (
+    <Text variant="timeSmall" color={isMuted ? 'textCaption' : 'text'} isStruck={isCancelled}>
+      {stop.time}
+    </Text>
+  );
+  const actionLabel = action && isCancelled ? 'Your stop' : action;
+  return (
+    <Row
+      accessible
+      role="listitem"
+      aria-label={formatSpokenRow({
+        ...stop,
+        title: name,
+        lines: actionLabel ? [actionLabel] : [],
+        badges: [],
+      })}
+      // The marker between two stops overlaps the next row.
+      style={progress === 'leaving' && { zIndex: 1 }}
+      onLayout={onLayout}
+    >
+      {!isCompact && time}
+      <ProgressRail progress={progress} {...railProps} />
+      <Column fill style={{ paddingVertical: 10 }}>
+        {isCompact && time}
+        <Text
+          variant="bodyStrong"
+          color={isCancelled ? 'textCaption' : 'text'}
+          isStruck={isCancelled}
+        >
+          {name}
+        </Text>
+        <Row wrap style={{ rowGap: 2 }}>
+          <Text
+            variant={status.tone === 'neutral' ? 'caption' : 'label'}
+            color={tones[status.tone].text}
+            shrink
+          >
+            {status.label}
+          </Text>
+          {actionLabel && <Pill label={actionLabel} isSmall />}
+        </Row>
+      </Column>
+      <PlatformBadge {...stop.platform} />
+    </Row>
+  );
+}

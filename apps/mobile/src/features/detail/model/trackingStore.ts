@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import { rideSchema } from '@/features/trains';
+import { createPersistedStore } from '@/services/persistedStore';
+
+const trackingSchema = z.object({
+  journeyId: z.string().nullable(),
+  /** The row or option that was tapped: one ride for each leg. Empty when nothing is tracked. */
+  rides: rideSchema.array(),
+  /** The index in `rides` of the service that Detail shows. */
+  legIndex: z.int(),
+});
+
+export type Tracking = z.infer<typeof trackingSchema>;
+
+const NOT_TRACKING: Tracking = { journeyId: null, rides: [], legIndex: 0 };
+
+export const trackingStore = createPersistedStore('tracking', trackingSchema, NOT_TRACKING);
+
+export function stopTracking(): void {
+  trackingStore.update(NOT_TRACKING);
+}

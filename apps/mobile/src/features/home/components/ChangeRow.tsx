@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { Pill, Row, Text } from '@/components/ui';
+import { TIME_COLUMN_WIDTH } from '@/features/trains';
+import { createThemedStyles, radii, spacing, useTextLayout } from '@/theme';
+import type { ChangeView } from '../model/entryView';
+
+export function ChangeRow({ margin, details }: ChangeView) {
+  const styles = useStyles();
+  const { scale, isCompact } = useTextLayout();
+  const spokenText = [margin.label, ...details]
+    .join(', ')
+    .replace('Plat ', 'platform ')
+    .replace('→', 'to');
+  return (
+    <Row accessible role="group" aria-label={spokenText}>
+      {!isCompact && (
+        <View style={[styles.dots, { width: TIME_COLUMN_WIDTH * scale }]}>
+          <View style={styles.dot} />
+          <View style={styles.dot} />
+          <View style={styles.dot} />
+        </View>
+      )}
+      <Row fill wrap style={styles.text}>
+        <Pill {...margin} />
+        {details.map((detail, index) => (
+          <Text key={index} variant="caption" color="textCaption" shrink>
+            {detail}
+          </Text>
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dots: { alignItems: 'center', gap: spacing.xs, paddingRight: spacing.lg },
+  dot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
+  text: { rowGap: spacing.xxs },
+}));

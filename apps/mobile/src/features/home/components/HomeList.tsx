@@ -1,0 +1,63 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { PullToRefresh, useContentPadding } from '@/components/ui';
+import { useJourneyStore } from '@/features/journeys';
+import { Tip } from '@/features/tips';
+import { useManualRefresh } from '@/services/refresh';
+import type { HomeItem } from '../model/homeItems';
+import { HomeListItem } from './HomeListItem';
+
+const renderItem = ({ item }: ListRenderItemInfo<HomeItem>) => <HomeListItem item={item} />;
+const getItemKey = (item: HomeItem) => item.key;
+const getItemType = (item: HomeItem) =>
+  item.type === 'entry' ? item.entry.rides.length : item.type;
+
+function chooseTip(items: readonly HomeItem[]): string {
+  const entries = items.filter((item) => item.type === 'entry');
+  if (entries.length === 0)
+    return 'Give a journey your travel times, and it opens by itself when it is time to go.';
+  if (!entries.some((item) => item.trackedServiceId))
+    return 'Tap a train to follow it stop by stop.';
+  if (entries.some((item) => item.entry.changes.length > 0)) {
+    return 'Green means 5 minutes or more to change. Amber is tight, and red is likely to be missed.';
+  }
+  return 'Already on board? Earlier services lists the trains that have left.';
+}
+
+export function HomeList({ items }: { items: HomeItem[] }) {
+  const padding = useContentPadding({ hasPagerBar: true });
+  const { refreshPage, isRefreshing } = useManualRefresh('home');
+  const isFocused = useIsFocused();
+  const lastSaved = useJourneyStore((state) => state.lastSaved);
+  const lastRevealed = useRef(lastSaved);
+  const listRef = useRef<FlashListRef<HomeItem>>(null);
+
+  useEffect(() => {
+    if (!isFocused || lastSaved === lastRevealed.current) return;
+    lastRevealed.current = lastSaved;
+    const index = items.findIndex(
+      (item) => item.type === 'header' && item.journey.id === lastSaved?.id,
+    );
+    const hasSectionHeader = items[index - 1]?.type === 'section';
+    if (index >= 0)
+      void listRef.current?.scrollToIndex({ index: hasSectionHeader ? index - 1 : index });
+  }, [isFocused, items, lastSaved]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="home-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      // At the top of the list, a journey that becomes active must appear in view, not above it.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={padding}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={() => refreshPage()} />}
+      ListFooterComponent={<Tip message={chooseTip(items)} />}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { boardQuerySchemas } from './hooks/useBoards';
+export { HomeScreen } from './screen/HomeScreen';

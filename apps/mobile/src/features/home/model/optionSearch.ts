@@ -1,0 +1,150 @@
+import type { Ride } from '@/features/trains';
+import { canConnect, getArrivalMs, MIN_MARGIN_MINUTES } from './connection';
+import { groupByService } from './groupRides';
+import {
+  compareKeys,
+  compareOptions,
+  createOption,
+  getOptionId,
+  getVariantKey,
+  isAllGreen,
+  type ItineraryOption,
+} from './option';
+import { keepInTimeFor, keepReachable } from './reachability';
+
+export const MAX_OPTIONS = 10;
+
+/** The candidate rides of each leg, in journey order. */
+export type LegCandidates = readonly (readonly Ride[])[];
+
+/** Returns each of `chains` preceded by each of `rides` that connects with it. */
+function prependRides(chains: Ride[][], rides: readonly Ride[], minMargin: number): Ride[][] {
+  return chains.flatMap((chain) =>
+    rides
+      .filter((ride) => !chain[0] || canConnect(ride, chain[0], minMargin))
+      .map((ride) => [ride, ...chain]),
+  );
+}
+
+function listChains(legs: LegCandidates, minMargin: number): Ride[][] {
+  return legs.reduceRight<Ride[][]>(
+    (chains, rides) => prependRides(chains, rides, minMargin),
+    [[]],
+  );
+}
+
+function chooseVariant(chains: Ride[][]): ItineraryOption {
+  return chains
+    .map(createOption)
+    .map((option) => ({ option, key: getVariantKey(option) }))
+    .reduce((best, variant) => (compareKeys(variant.key, best.key) < 0 ? variant : best)).option;
+}
+
+/** Sorts `options`, and keeps only the first all-green option of each first train. */
+function rankOptions(options: ItineraryOption[]): ItineraryOption[] {
+  const greenFirstTrains = new Set<string | undefined>();
+  return options.sort(compareOptions).filter((option) => {
+    if (option.rides.at(-1)?.toCrs === null || !isAllGreen(option)) return true;
+    const firstTrain = option.rides[0]?.serviceId;
+    const isFirstGreen = !greenFirstTrains.has(firstTrain);
+    greenFirstTrains.add(firstTrain);
+    return isFirstGreen;
+  });
+}
+
+/**
+ * Returns the first `limit` options. It visits last-leg rides by arrival and first-leg rides by
+ * departure, which is the result's order, so it stops as soon as the list is full.
+ */
+function searchOptions(
+  candidates: LegCandidates,
+  limit: number,
+  minMargin: number,
+): ItineraryOption[] {
+  const legs = keepReachable(candidates, minMargin);
+  const ridesByService = legs.map(groupByService);
+  const firstRides = [...(legs[0] ?? [])].sort((a, b) => a.departMs - b.departMs);
+  const lastRides = [...(legs.at(-1) ?? [])].sort((a, b) => getArrivalMs(a) - getArrivalMs(b));
+  const visitedIds = new Set<string>();
+  let ranked: ItineraryOption[] = [];
+
+  function isPastLimit(keyPrefix: number[]): boolean {
+    const lastOption = ranked[limit - 1];
+    return lastOption !== undefined && compareKeys(keyPrefix, lastOption.sortKey) > 0;
+  }
+
+  function addOptions(chains: Ride[][]): void {
+    for (const chain of chains) {
+      const id = getOptionId(chain);
+      if (visitedIds.has(id)) continue;
+      visitedIds.add(id);
+      const sameTrains = chain.map(
+        (ride, legIndex) => ridesByService[legIndex]?.get(ride.serviceId) ?? [],
+      );
+      ranked.push(chooseVariant(listChains(sameTrains, minMargin)));
+    }
+    if (chains.length > 0) ranked = rankOptions(ranked).slice(0, limit);
+  }
+
+  for (const lastRide of lastRides) {
+    const arrivalMs = getArrivalMs(lastRide);
+    if (isPastLimit([arrivalMs])) break;
+    const onwardChains = listChains([...legs.slice(1, -1), [lastRide]], minMargin);
+    const secondRides = onwardChains.flatMap((chain) => chain.slice(0, 1));
+    for (const firstRide of keepInTimeFor(firstRides, secondRides, minMargin)) {
+      if (isPastLimit([arrivalMs, firstRide.departMs])) break;
+      addOptions(prependRides(onwardChains, [firstRide], minMargin));
+    }
+  }
+  return ranked;
+}
+
+/** True when `ride` is "Delayed" at a station where its time decides a margin or the start. */
+export function lacksEstimate(ride: Ride, isLastLeg: boolean): boolean {
+  return ride.departAt === null || (!isLastLeg && ride.arriveAt === null);
+}
+
+/** Gives each train without an estimate one option, by its scheduled times. */
+function buildUnknownOptions(legs: LegCandidates): ItineraryOption[] {
+  return legs
+    .flatMap((rides, legIndex) => {
+      const delayedRides = rides.filter((ride) =>
+        lacksEstimate(ride, legIndex === legs.length - 1),
+      );
+      return [...groupByService(delayedRides).values()].flatMap((trainRides) =>
+        searchOptions(
+          legs.map((leg, index) => (index === legIndex ? trainRides : leg)),
+          1,
+          0,
+        ),
+      );
+    })
+    .sort(compareOptions);
+}
+
+/** Returns at most `MAX_OPTIONS` options for two or three legs of rides that are not cancelled. */
+export function buildOptions(legs: LegCandidates): ItineraryOption[] {
+  const estimatedLegs = legs.map((rides, index) =>
+    rides.filter((ride) => !lacksEstimate(ride, index === legs.length - 1)),
+  );
+  const options = searchOptions(estimatedLegs, MAX_OPTIONS, MIN_MARGIN_MINUTES);
+  if (options.length === MAX_OPTIONS) return options;
+  for (const option of buildUnknownOptions(legs)) {
+    if (!options.some(({ id }) => id === option.id)) options.push(option);
+  }
+  return options.slice(0, MAX_OPTIONS);
+}
+
+/** Returns the options that start with one of `departedRides`, newest first train first. */
+export function buildEarlierOptions(
+  departedRides: readonly Ride[],
+  onwardLegs: LegCandidates,
+): ItineraryOption[] {
+  const options: ItineraryOption[] = [];
+  const newestFirst = [...departedRides].sort((a, b) => b.departMs - a.departMs);
+  for (const trainRides of groupByService(newestFirst).values()) {
+    if (options.length >= MAX_OPTIONS) break;
+    options.push(...buildOptions([trainRides, ...onwardLegs]));
+  }
+  return options.slice(0, MAX_OPTIONS);
+}

@@ -1,0 +1,1 @@
+export { PagerLayout } from './screen/PagerLayout';

@@ -1,0 +1,2 @@
+export { loadPlannerForm, openPlanner } from './model/plannerStore';
+export { PlannerScreen } from './screen/PlannerScreen';

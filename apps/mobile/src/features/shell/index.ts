@@ -1,0 +1,3 @@
+export { AppRoot } from './screen/AppRoot';
+export { CrashScreen } from './screen/CrashScreen';
+export { NotFoundScreen } from './screen/NotFoundScreen';

@@ -1,0 +1,31 @@
+import { crsSchema } from '@rightaway/shared';
+import { router } from 'expo-router';
+import * as z from 'zod';
+import { create } from 'zustand';
+import { createPersistedStore } from '@/services/persistedStore';
+
+const MAX_RECENT_STATIONS = 8;
+
+interface PickerRequest {
+  title: string;
+  onSelect: (crs: string) => void;
+}
+
+export const recentStationsStore = createPersistedStore(
+  'recent-stations',
+  z.object({ crsCodes: crsSchema.array() }),
+  { crsCodes: [] },
+);
+
+/** Route parameters cannot carry a callback, so the pending request is held here. */
+export const usePickerStore = create<{ request: PickerRequest | null }>(() => ({ request: null }));
+
+export function openStationPicker(request: PickerRequest): void {
+  usePickerStore.setState({ request });
+  router.navigate('/stations');
+}
+
+export function addRecentStation(crs: string): void {
+  const otherCodes = recentStationsStore.getState().crsCodes.filter((code) => code !== crs);
+  recentStationsStore.update({ crsCodes: [crs, ...otherCodes].slice(0, MAX_RECENT_STATIONS) });
+}

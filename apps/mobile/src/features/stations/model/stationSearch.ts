@@ -1,0 +1,77 @@
+import type { Station } from '@rightaway/shared';
+import { matchSorter } from 'match-sorter';
+import { shortenStationName } from './stationStore';
+
+export const MAX_QUERY_LENGTH = 60;
+const MAX_FUZZY_RESULTS = 20;
+
+const canonicalWords = new Map([
+  ['saint', 'st'],
+  ['x', 'cross'],
+  ['rd', 'road'],
+  ['jn', 'junction'],
+  ['jct', 'junction'],
+  ['intl', 'international'],
+]);
+
+interface IndexEntry {
+  station: Station;
+  name: string;
+  /** The name without its "London" prefix. */
+  shortName: string;
+  words: string[];
+}
+
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .replace(/[&+]/g, ' and ')
+    .split(/[^a-z0-9]+/)
+    .filter(Boolean);
+}
+
+function normalizeName(text: string): string {
+  return splitWords(text)
+    .map((word) => canonicalWords.get(word) ?? word)
+    .join(' ');
+}
+
+/** Returns the entries in tie-break order: London termini, major stations, then shorter names. */
+export function buildSearchIndex(stations: Iterable<Station>): IndexEntry[] {
+  const entries = Array.from(stations, (station) => {
+    const name = normalizeName(station.name);
+    const shortName = normalizeName(shortenStationName(station.name));
+    const words = name.split(' ');
+    return { station, name, shortName, words: words.includes('st') ? [...words, 'saint'] : words };
+  });
+  return entries.sort(
+    (a, b) =>
+      Number(a.name === a.shortName) - Number(b.name === b.shortName) ||
+      Number(b.station.isMajor) - Number(a.station.isMajor) ||
+      a.name.length - b.name.length,
+  );
+}
+
+export function searchStations(index: IndexEntry[], input: string): Station[] {
+  const query = normalizeName(input);
+  if (query === '') return [];
+  const crs = input.trim().toUpperCase();
+  const queryWords = query.split(' ');
+
+  const matchersByRank: ((entry: IndexEntry) => boolean)[] = [
+    ({ station }) => station.crs === crs,
+    ({ name }) => name === query,
+    ({ shortName }) => shortName === query,
+    ({ name, shortName }) => name.startsWith(query) || shortName.startsWith(query),
+    ({ words }) => queryWords.every((prefix) => words.some((word) => word.startsWith(prefix))),
+  ];
+  const matches = [...new Set(matchersByRank.flatMap((matcher) => index.filter(matcher)))];
+  if (matches.length > 0) return matches.map((entry) => entry.station);
+
+  // Fuzzy matching finds "padington" and "kingscross", but is too noisy beside direct matches.
+  return matchSorter(index, query, { keys: ['name'] })
+    .slice(0, MAX_FUZZY_RESULTS)
+    .map((entry) => entry.station);
+}

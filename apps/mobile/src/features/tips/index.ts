@@ -1,0 +1,2 @@
+export { Tip } from './components/Tip';
+export { useExpertNotice } from './hooks/useExpertNotice';

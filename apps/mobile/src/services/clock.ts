@@ -1,0 +1,19 @@
+import { MS_PER_MINUTE } from '@rightaway/shared';
+import { useSyncExternalStore } from 'react';
+
+// Polling, unlike one long timeout, also follows a clock adjustment or a resume from sleep.
+const CLOCK_POLL_MS = 1000;
+
+export function getCurrentMinute(): number {
+  return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+function subscribeToClock(listener: () => void): () => void {
+  const timer = setInterval(listener, CLOCK_POLL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Returns the start of the current minute in epoch milliseconds, and re-renders when it changes. */
+export function useNow(): number {
+  return useSyncExternalStore(subscribeToClock, getCurrentMinute);
+}

@@ -1,0 +1,92 @@
+import {
+  departureBoardSchema,
+  errorReplySchema,
+  plannedRouteSchema,
+  readinessSchema,
+  stationSchema,
+  trackedServiceSchema,
+} from '@rightaway/shared';
+import { AxiosError, create } from 'axios';
+import type { ZodType } from 'zod';
+import { setOffline } from './connectivity';
+import { RailApiError, type FailureKind, type RailApi } from './railApi';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const NOT_MODIFIED = 304;
+
+const failureKindByStatus: Partial<Record<number, FailureKind>> = {
+  400: 'badRequest',
+  404: 'notFound',
+  429: 'busy',
+  503: 'busy',
+  504: 'timeout',
+};
+
+function convertError(error: AxiosError): Error {
+  if (error.code === AxiosError.ERR_CANCELED) return error;
+  if (error.code === AxiosError.ETIMEDOUT) return new RailApiError('timeout');
+  setOffline(!error.response);
+  if (!error.response) return new RailApiError('offline');
+  return new RailApiError(
+    failureKindByStatus[error.response.status] ?? 'unavailable',
+    errorReplySchema.safeParse(error.response.data).data?.error.code,
+  );
+}
+
+/** A Wi-Fi login page also answers 200, so every body is validated. */
+function parseBody<Body>(schema: ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) throw new RailApiError('unavailable');
+  return result.data;
+}
+
+export function createHttpRailApi(baseURL: string | undefined): RailApi {
+  const client = create({
+    baseURL,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+  client.interceptors.response.use(
+    (response) => {
+      setOffline(false);
+      return response;
+    },
+    (error: AxiosError) => Promise.reject(convertError(error)),
+  );
+
+  return {
+    async getDepartures({ fromCrs, toCrs, after, until, earlier }, signal) {
+      const params = { from: fromCrs, to: toCrs ?? 'none', after, until, earlier: earlier || null };
+      const response = await client.get('/departures', { params, signal });
+      return parseBody(departureBoardSchema, response.data);
+    },
+    async getService(serviceId, toCrs, signal) {
+      const path = `/service/${encodeURIComponent(serviceId)}`;
+      const response = await client.get(path, { params: { to: toCrs }, signal });
+      return parseBody(trackedServiceSchema, response.data);
+    },
+    async getStations(knownEtag) {
+      const response = await client.get('/stations', {
+        headers: { 'If-None-Match': knownEtag },
+        validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
+      });
+      if (response.status === NOT_MODIFIED) return null;
+      const etag: unknown = response.headers.etag;
+      return {
+        etag: typeof etag === 'string' ? etag : null,
+        stations: parseBody(stationSchema.array(), response.data),
+      };
+    },
+    async planRoutes(request) {
+      const response = await client.post('/plan', request);
+      return parseBody(plannedRouteSchema.array(), response.data);
+    },
+    async getReadiness() {
+      const response = await client.get('/ready');
+      return parseBody(readinessSchema, response.data);
+    },
+    async checkHealth() {
+      await client.get('/health');
+    },
+  };
+}

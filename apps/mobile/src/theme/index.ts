@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './fonts';
+export * from './motion';
+export * from './tokens';
+export * from './typography';
