@@ -30,8 +30,18 @@ function findOnwardStops({ onwardRoutes }: LiveDeparture, crs: string | undefine
   );
 }
 
-function formatEndPoint(call: LiveCall) {
+/** A loop's two directions share a destination, so the feed names the halfway stop. */
+function formatVia({ train, callIndex }: LiveDeparture): string | undefined {
+  if (getItem(train.calls, 0).crs !== getItem(train.calls, -1).crs) return undefined;
+  const stops = train.calls.filter((call) => call.kind === 'stop');
+  const halfwayStop = stops[Math.floor(stops.length / 2)];
+  if (!halfwayStop || train.calls.indexOf(halfwayStop) <= callIndex) return undefined;
+  return `via ${getStation(halfwayStop.crs).name}`;
+}
+
+function formatEndPoint(call: LiveCall, via?: string) {
   return {
+    via: call.kind === 'terminus' ? via : undefined,
     isOperationalEndPoint: false,
     futureChangeToSpecified: false,
     ...formatLocationName(call),
@@ -46,7 +56,7 @@ function formatRow(departure: LiveDeparture, { crs, filterCrs, hasDetails }: Boa
   return {
     origin: [formatEndPoint(getItem(train.calls, 0))],
     destination: onwardRoutes.map((route) =>
-      formatEndPoint(route.findLast(canAlight) ?? getItem(route, -1)),
+      formatEndPoint(route.findLast(canAlight) ?? getItem(route, -1), formatVia(departure)),
     ),
     formation: { serviceLoading: {} },
     activities: CALL_KINDS[call.kind].activity,

@@ -1,7 +1,7 @@
 // Unplanned branch line closures. Like real ones, they are in the live feed but not the timetable.
 import { getItem } from '../arrays';
 import { getStation } from '../network/stations';
-import { createRandom } from '../random';
+import { Random } from '../random';
 import { formatWallClock, HOUR_MS } from '../schedule/london-time';
 import { CALL_KINDS, groupByPattern, type Pattern, type Schedule } from '../schedule/model';
 
@@ -17,7 +17,7 @@ function describeLine({ calls }: Pattern): string {
 
 export function isLineClosed(seed: number, pattern: Pattern, instant: number): boolean {
   const periodIndex = Math.floor(instant / CLOSURE_PERIOD_MS);
-  const random = createRandom(`${seed}:${periodIndex}:${describeLine(pattern)}`);
+  const random = new Random(`${seed}:${periodIndex}:${describeLine(pattern)}`);
   return random.nextBoolean(CLOSURE_PROBABILITY);
 }
 

@@ -1,11 +1,11 @@
 import { getItem } from '../arrays';
 import { getPlatformCount } from '../network/hubs';
-import { createRandom, type Random } from '../random';
+import { Random } from '../random';
 import { MINUTE_MS, SECOND_MS } from '../schedule/london-time';
 import type { Call } from '../schedule/model';
 import { getOriginInstant, type Run } from '../schedule/run';
 import { createIncident } from './incidents';
-import type { CallConditions, RunConditions } from './live-train';
+import type { CallConditions, Delay, RunConditions } from './live-train';
 
 const PLATFORM_CHANGE_PROBABILITY = 0.05;
 const PLATFORM_CHANGE_NOTICE_MINUTES = 12;
@@ -40,15 +40,17 @@ function createRoutineConditions(call: Call, minutesToGo: number, random: Random
   };
 }
 
+function addJitter(jitterMs: number, delayMs: Delay = 0): Delay {
+  return delayMs === 'unknown' ? delayMs : delayMs + jitterMs;
+}
+
 /** Returns what is known at `now` of how `run` runs. It is a pure function of its arguments. */
 export function getSeededConditions(seed: number, run: Run, now: number): RunConditions {
   const { uid, pattern } = run.schedule;
-  const random = createRandom(`${seed}:${run.day}:${uid}`);
+  const random = new Random(`${seed}:${run.day}:${uid}`);
   const elapsedMinutes = (now - getOriginInstant(run)) / MINUTE_MS;
   // Real reports have seconds. The jitter is under a minute, so it makes no train late.
   const jitterMs = random.nextInteger(0, MAX_JITTER_SECONDS) * SECOND_MS;
-  const addJitter = (delayMs: number | 'unknown' = 0) =>
-    delayMs === 'unknown' ? delayMs : delayMs + jitterMs;
 
   const calls = pattern.calls.map((call) =>
     createRoutineConditions(call, call.arrivalOffset - elapsedMinutes, random),
@@ -57,8 +59,8 @@ export function getSeededConditions(seed: number, run: Run, now: number): RunCon
   for (const [index, conditions] of calls.entries()) {
     const effect = incident ? getItem(incident.calls, index) : {};
     conditions.isCancelled = effect.isCancelled;
-    conditions.arrivalDelayMs = addJitter(effect.arrivalDelayMs);
-    conditions.departureDelayMs = addJitter(effect.departureDelayMs);
+    conditions.arrivalDelayMs = addJitter(jitterMs, effect.arrivalDelayMs);
+    conditions.departureDelayMs = addJitter(jitterMs, effect.departureDelayMs);
   }
   return { reason: incident?.reason, calls };
 }

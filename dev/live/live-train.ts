@@ -3,10 +3,13 @@ import { CALL_KINDS, type Call } from '../schedule/model';
 import { getOriginInstant, type Run } from '../schedule/run';
 import type { Reason } from './reasons';
 
-/** How one call differs from its schedule. A delay of 'unknown' holds the train indefinitely. */
+/** Milliseconds late. 'unknown' holds the train indefinitely. */
+export type Delay = number | 'unknown';
+
+/** How one call differs from its schedule. */
 export interface CallConditions {
-  arrivalDelayMs?: number | 'unknown';
-  departureDelayMs?: number | 'unknown';
+  arrivalDelayMs?: Delay;
+  departureDelayMs?: Delay;
   platform?: string;
   isCancelled?: boolean;
   isPlatformHidden?: boolean;
@@ -47,45 +50,49 @@ export function canAlight(call: LiveCall): boolean {
   return CALL_KINDS[call.kind].canAlight && !call.isCancelled;
 }
 
-export function createLiveTrain(
-  run: Run,
-  { reason, calls }: RunConditions,
+function createTrackedEvent(
+  scheduledAt: number,
+  delayMs: Delay,
+  { isUnreported }: CallConditions,
   now: number,
-): LiveTrain {
+): LiveEvent {
+  if (delayMs === 'unknown') {
+    return { scheduledAt, expectedAt: Math.max(scheduledAt, now), state: 'delayed' };
+  }
+  const expectedAt = scheduledAt + delayMs;
+  if (expectedAt >= now) return { scheduledAt, expectedAt, state: 'forecast' };
+  return { scheduledAt, expectedAt, state: isUnreported ? 'unreported' : 'actual' };
+}
+
+export function createLiveTrain(run: Run, runConditions: RunConditions, now: number): LiveTrain {
   const { pattern } = run.schedule;
   const originAt = getOriginInstant(run);
 
-  const liveCalls = pattern.calls.map((call, index): LiveCall => {
-    const conditions = calls[index] ?? {};
-
-    function createEvent(offset: number, delayMs: number | 'unknown' = 0): LiveEvent {
-      const scheduledAt = originAt + offset * MINUTE_MS;
-      if (conditions.isCancelled || pattern.mode !== 'train') {
-        const state = conditions.isCancelled ? 'cancelled' : 'untracked';
-        return { scheduledAt, expectedAt: scheduledAt, state };
-      }
-      if (delayMs === 'unknown') {
-        return { scheduledAt, expectedAt: Math.max(scheduledAt, now), state: 'delayed' };
-      }
-      const expectedAt = scheduledAt + delayMs;
-      if (expectedAt >= now) return { scheduledAt, expectedAt, state: 'forecast' };
-      return { scheduledAt, expectedAt, state: conditions.isUnreported ? 'unreported' : 'actual' };
+  function createEvent(conditions: CallConditions, offset: number, delayMs: Delay = 0): LiveEvent {
+    const scheduledAt = originAt + offset * MINUTE_MS;
+    if (pattern.mode === 'train' && !conditions.isCancelled) {
+      return createTrackedEvent(scheduledAt, delayMs, conditions, now);
     }
+    const state = conditions.isCancelled ? 'cancelled' : 'untracked';
+    return { scheduledAt, expectedAt: scheduledAt, state };
+  }
 
+  const calls = pattern.calls.map((call, index): LiveCall => {
+    const conditions = runConditions.calls[index] ?? {};
     return {
       crs: call.crs,
       kind: call.kind,
       carriages: call.carriages,
       platform: conditions.platform ?? call.platform,
-      arrival: createEvent(call.arrivalOffset, conditions.arrivalDelayMs),
-      departure: createEvent(call.departureOffset, conditions.departureDelayMs),
+      arrival: createEvent(conditions, call.arrivalOffset, conditions.arrivalDelayMs),
+      departure: createEvent(conditions, call.departureOffset, conditions.departureDelayMs),
       isCancelled: conditions.isCancelled ?? false,
       isPlatformHidden: conditions.isPlatformHidden ?? false,
       isSuppressed: conditions.isSuppressed ?? false,
     };
   });
 
-  const finalStop = liveCalls.findLast(canAlight);
+  const finalStop = calls.findLast(canAlight);
   if (finalStop) finalStop.departure.state = 'curtailed';
-  return { run, reason, calls: liveCalls };
+  return { run, reason: runConditions.reason, calls };
 }

@@ -10,7 +10,7 @@ const timeSchema = z.iso.time({ precision: -1 });
 const callSchema = z
   .strictObject({
     crs: crsSchema,
-    /** HH:MM. Either time defaults to the other; a time before the previous one is the next day. */
+    /** HH:MM. Either time defaults to the other; a time before the origin's is the next day. */
     arrive: timeSchema.optional(),
     depart: timeSchema.optional(),
     platform: z.string().optional(),
@@ -58,17 +58,18 @@ export type ScriptedCall = z.infer<typeof callSchema>;
 export type ScriptedTrain = z.infer<typeof trainSchema>;
 export type TrainChanges = z.infer<typeof changesSchema>;
 
-// Tests are not type-checked, so a misspelt option has to fail at run time.
-function parseScript<Output>(schema: z.ZodType<Output>, id: string, input: Output): Output {
-  const result = schema.safeParse(input);
-  if (!result.success) throw new Error(`Scripted train "${id}": ${z.prettifyError(result.error)}`);
-  return result.data;
+function findOffRouteCrs(train: ScriptedTrain): string | undefined {
+  const { delayFrom, cancelledStops, unreportedStops, suppressedStops, platforms = {} } = train;
+  return [delayFrom, cancelledStops, unreportedStops, suppressedStops, Object.keys(platforms)]
+    .flat()
+    .find((crs) => crs !== undefined && !train.calls.some((call) => call.crs === crs));
 }
 
+/** Tests are not type-checked, so a mistake in a script has to fail at run time. */
 export function parseScriptedTrain(train: ScriptedTrain): ScriptedTrain {
-  return parseScript(trainSchema, train.id, train);
-}
-
-export function parseTrainChanges(id: string, changes: TrainChanges): TrainChanges {
-  return parseScript(changesSchema, id, changes);
+  const { data, error } = trainSchema.safeParse(train);
+  if (error) throw new Error(`Scripted train "${train.id}": ${z.prettifyError(error)}`);
+  const offRouteCrs = findOffRouteCrs(data);
+  if (offRouteCrs) throw new Error(`Scripted train "${train.id}" does not call at ${offRouteCrs}`);
+  return data;
 }

@@ -4,12 +4,7 @@ import { formatUid } from '../schedule/model';
 import { formatRid, type Run } from '../schedule/run';
 import { ScheduleIndex } from '../schedule/schedule-index';
 import { createLiveTrain, type CallConditions, type LiveEvent, type LiveTrain } from './live-train';
-import {
-  parseScriptedTrain,
-  parseTrainChanges,
-  type ScriptedTrain,
-  type TrainChanges,
-} from './script';
+import { parseScriptedTrain, type ScriptedTrain, type TrainChanges } from './script';
 import { associateRuns, createScriptedRun } from './scripted-runs';
 import type { TrainSource } from './train-source';
 
@@ -75,7 +70,7 @@ export class ScriptedSource implements TrainSource {
   updateTrain(id: string, changes: TrainChanges): void {
     const entry = this.getEntry(id);
     entry.snapshot = this.getLiveTrain(entry.run, this.clock.now());
-    entry.script = { ...entry.script, ...parseTrainChanges(id, changes) };
+    entry.script = parseScriptedTrain({ ...entry.script, ...changes });
   }
 
   getServiceId(id: string): string {

@@ -1,5 +1,5 @@
 import { getItem } from '../arrays';
-import { createRandom } from '../random';
+import { Random } from '../random';
 import type { Call, CallKind, Pattern } from '../schedule/model';
 import { splitCodes, type RoutePoint, type Service } from './corridor';
 import { getPlatformCount } from './hubs';
@@ -15,7 +15,7 @@ function choosePlatform(service: Service, crs: string, direction: Direction, rou
   if (entry) return getItem(entry.slice(4).split('/'), direction === 'outbound' ? 0 : -1);
 
   const pairCount = Math.floor((getPlatformCount(crs) ?? 2) / 2);
-  const pairNumber = createRandom(`${crs}:${routeKey}`).nextInteger(1, pairCount);
+  const pairNumber = new Random(`${crs}:${routeKey}`).nextInteger(1, pairCount);
   return String(direction === 'outbound' ? 2 * pairNumber : 2 * pairNumber - 1);
 }
 

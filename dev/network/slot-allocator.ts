@@ -1,4 +1,4 @@
-import { createRandom } from '../random';
+import { Random } from '../random';
 import type { Pattern } from '../schedule/model';
 
 const CYCLE_MINUTES = 60;
@@ -27,7 +27,7 @@ export class SlotAllocator {
     );
     const minCost = Math.min(...costs);
     const bestMinutes = [...costs.keys()].filter((minute) => costs[minute] === minCost);
-    return createRandom(pattern.calls.map(({ crs }) => crs).join()).pickItem(bestMinutes);
+    return new Random(pattern.calls.map(({ crs }) => crs).join()).pickItem(bestMinutes);
   }
 
   reserveSlots(pattern: Pattern, firstMinute: number, headway: number): void {

@@ -29,8 +29,8 @@ export function isOperating({ schedule, day }: Run): boolean {
 }
 
 /** Returns the instant of the origin departure, whose UTC offset the train keeps throughout. */
-export function getOriginInstant({ schedule, day }: Run): number {
-  const { beforeMs, afterMs } = getDayOffsets(day);
+export function getOriginInstant({ schedule, day }: Run, dayOffsets = getDayOffsets(day)): number {
+  const { beforeMs, afterMs } = dayOffsets;
   const isAfterChange = getDepartureHour(schedule) > CLOCK_CHANGE_HOUR || schedule.isInRepeatedHour;
   return day * DAY_MS + schedule.departureMinute * MINUTE_MS - (isAfterChange ? afterMs : beforeMs);
 }

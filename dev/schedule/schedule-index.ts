@@ -1,5 +1,5 @@
 import { appendToGroup } from '../arrays';
-import { getLondonDay, MINUTE_MS } from './london-time';
+import { getDayOffsets, getLondonDay, MINUTE_MS } from './london-time';
 import { CALL_KINDS, groupByPattern, type Schedule } from './model';
 import { getOriginInstant, isOperating, parseRid, type Run } from './run';
 
@@ -48,9 +48,10 @@ export class ScheduleIndex {
     for (const { schedules, callIndex, offsetMs } of this.boardingPointsByCrs.get(crs) ?? []) {
       const lastDay = getLondonDay(endAt - offsetMs);
       for (let day = getLondonDay(startAt - offsetMs); day <= lastDay; day++) {
+        const dayOffsets = getDayOffsets(day);
         for (const schedule of schedules) {
           const run = { schedule, day };
-          const scheduledAt = getOriginInstant(run) + offsetMs;
+          const scheduledAt = getOriginInstant(run, dayOffsets) + offsetMs;
           if (scheduledAt >= startAt && scheduledAt <= endAt && isOperating(run)) {
             departures.push({ run, callIndex, scheduledAt });
           }

@@ -59,6 +59,13 @@ test('a bus is listed only when buses are requested, and has no live time', asyn
   assert.deepEqual([bus.std, bus.etdSpecified], ['2027-01-12T08:05:00', false]);
 });
 
+test('a loop is marked circular, and names its halfway stop', async (t) => {
+  const calls = [...TWYFORD_TO_OXFORD.calls, { crs: 'TWY', arrive: '09:30' }];
+  const feed = await startFeed(t, { trains: [{ id: 'loop', calls }] });
+  const { isCircularRoute, destination } = await feed.fetchFirstRow('TWY');
+  assert.deepEqual([isCircularRoute, destination[0].via], [true, 'via Didcot Parkway']);
+});
+
 test('notices keep their markup', async (t) => {
   const feed = await startFeed(t);
   feed.standIn.setNotices('TWY', ['<p>Lift closed</p>']);

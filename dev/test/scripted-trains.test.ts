@@ -127,6 +127,7 @@ test("a replaced train's rid is no longer found", async (t) => {
 for (const [changes, expectedMessage] of [
   [{ delayMins: 5 }, /"oxford".*delayMins/],
   [{ cancelledStops: ['ZZZ'] }, /Unknown station code "ZZZ"/],
+  [{ delayFrom: 'PAD' }, /"oxford" does not call at PAD/],
   [{ joins: 'absent' }, /No scripted train has the id "absent"/],
 ]) {
   test(`a script with ${JSON.stringify(changes)} is rejected`, async (t) => {

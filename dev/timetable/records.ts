@@ -3,11 +3,15 @@ import { formatBasicDate, MINUTES_PER_DAY, type EpochDay } from '../schedule/lon
 export const LINE_END = '\r\n';
 const DEFAULT_RECORD_WIDTH = 80;
 
+export function padRecord(line: string, width = DEFAULT_RECORD_WIDTH): string {
+  return line.padEnd(width) + LINE_END;
+}
+
 /** Lays out one fixed-width line. The keys of `fields` are 0-based start columns. */
 export function formatRecord(fields: Record<number, string>, width = DEFAULT_RECORD_WIDTH): string {
   let line = '';
   for (const [column, value] of Object.entries(fields)) line = line.padEnd(Number(column)) + value;
-  return line.padEnd(width) + LINE_END;
+  return padRecord(line, width);
 }
 
 /** Formats `day` as yyMMdd. */

@@ -9,7 +9,7 @@ import {
   type Schedule,
 } from '../schedule/model';
 import { isOperating } from '../schedule/run';
-import { formatRecord, formatShortDate, formatStationName, formatTime } from './records';
+import { formatRecord, formatShortDate, formatStationName, formatTime, padRecord } from './records';
 
 export interface Period {
   firstDay: EpochDay;
@@ -31,42 +31,24 @@ function formatCalendar(day: EpochDay | undefined, { firstDay, lastDay }: Period
   return formatShortDate(day ?? firstDay) + formatShortDate(day ?? lastDay) + EVERY_DAY_MASK;
 }
 
-function formatCall(call: Call, location: string, departureMinute: number): string {
+// There are half a million of these records, so they use templates, which are faster than columns.
+function formatCall(call: Call, tiploc: string, departureMinute: number): string {
   const { activity, canAlight, canBoard, isPass } = CALL_KINDS[call.kind];
+  const { kind, platform = '' } = call;
+  const location = tiploc.padEnd(8);
   const arrival = formatTime(departureMinute + call.arrivalOffset);
   const departure = formatTime(departureMinute + call.departureOffset);
-  const platform = call.platform ?? '';
-  if (call.kind === 'origin') {
-    return formatRecord({
-      0: 'LO',
-      2: location,
-      10: departure,
-      15: departure,
-      19: platform,
-      29: activity,
-    });
+  if (kind === 'origin') {
+    return padRecord(`LO${location}${departure} ${departure}${platform.padEnd(10)}${activity}`);
   }
-  if (call.kind === 'terminus') {
-    return formatRecord({
-      0: 'LT',
-      2: location,
-      10: arrival,
-      15: arrival,
-      19: platform,
-      25: activity,
-    });
+  if (kind === 'terminus') {
+    return padRecord(`LT${location}${arrival} ${arrival}${platform.padEnd(6)}${activity}`);
   }
-  return formatRecord({
-    0: 'LI',
-    2: location,
-    10: isPass ? '' : arrival,
-    15: isPass ? '' : departure,
-    20: isPass ? departure : '',
-    25: canAlight ? arrival : NO_PUBLIC_TIME,
-    29: canBoard ? departure : NO_PUBLIC_TIME,
-    33: platform,
-    42: activity,
-  });
+  const workingTimes = isPass ? `${departure} `.padStart(15) : `${arrival} ${departure}`.padEnd(15);
+  const publicArrival = canAlight ? arrival : NO_PUBLIC_TIME;
+  const publicDeparture = canBoard ? departure : NO_PUBLIC_TIME;
+  const times = workingTimes + publicArrival + publicDeparture;
+  return padRecord(`LI${location}${times}${platform.padEnd(9)}${activity}`);
 }
 
 function formatSchedule(schedule: Schedule, period: Period): string {

@@ -70,7 +70,8 @@ export const intercityCorridors = [
   ),
   defineCorridor(
     'Cross Country Route',
-    `PLY TOT NTA DWL EXD TVP TAU BWT BRI BPW CNM BMV BHM TAM BUT DBY CHD SHF WKF LDS ${YORK_TO_EDINBURGH}`,
+    `PLY TOT NTA DWL EXD TVP TAU BWT BRI BPW CNM BMV BHM TAM BUT DBY CHD SHF WKF LDS
+     ${YORK_TO_EDINBURGH}`,
     defineService('XC', 'intercity', 5, {
       stops: 'PLY-NTA EXD-TAU BRI-CNM BHM-YRK DAR DHM NCL ALM-EDB',
     }),

@@ -52,7 +52,7 @@ export const thamesValleyCorridors = [
     defineService('GW', 'intercity', 5, {
       stops: 'PAD SLO RDG DID OXF HND CBY KGM-GMV',
       headway: 60,
-      firstMinutes: [53, 56],
+      firstMinutes: [53, 8],
       platforms: 'PAD:8 SLO:2/3 RDG:8/11 DID:3/4 OXF:4/3',
     }),
     defineService('GW', 'local', 3, { stops: 'DID-MIM', platforms: 'DID:5 OXF:4/3' }),
@@ -78,7 +78,8 @@ export const thamesValleyCorridors = [
   ),
   defineCorridor(
     'Paddington to Penzance',
-    `${TO_READING} ${READING_TO_BEDWYN} PEW WSB CLC TAU TVP EXD DWL TGM NTA TOT IVY PLY STS SGM LSK BOD LOS PAR SAU TRU RED CBN HYL SER PNZ`,
+    `${TO_READING} ${READING_TO_BEDWYN} PEW WSB CLC TAU TVP EXD DWL TGM NTA TOT IVY PLY STS SGM
+     LSK BOD LOS PAR SAU TRU RED CBN HYL SER PNZ`,
     defineService('GW', 'intercity', 9, {
       stops: 'PAD RDG TAU-EXD NTA TOT PLY LSK BOD PAR-CBN SER PNZ',
       headway: 60,

@@ -81,8 +81,8 @@ export const walesCorridors = [
     'Cambrian line',
     'BHM WVH TFC WLN SHR WLP NWT CWS MCN DVY BRH BOW AYW',
     defineService('AW', 'regional', 4, {
-      portion:
-        'MCN DVY PHG AVY TYW TNF LLW FRB MFA BRM LLA TLB DYF LBR PES LDN HRL TYG TAL LLC PRH MFF PTM CCC PNC ABH PWL',
+      portion: `MCN DVY PHG AVY TYW TNF LLW FRB MFA BRM LLA TLB DYF LBR PES LDN HRL TYG TAL LLC
+                PRH MFF PTM CCC PNC ABH PWL`,
     }),
   ),
   defineCorridor(
