@@ -58,6 +58,7 @@ export function mapBoard(json: unknown, fetchedAt: number): Board {
     fetchedAt,
     rows: lists.flatMap((list) => list.rows),
     notices: mapNotices(board),
+    receivedRowCount: results.length,
     unreadableRowCount,
     isTruncated: board.isTruncated ?? false,
     lastScheduledAt: lists.find((list) => list.lastScheduledAt)?.lastScheduledAt ?? null,

@@ -69,6 +69,8 @@ export interface BoardRow extends ServiceIdentity {
 export interface Board extends Fetched {
   rows: BoardRow[];
   notices: string[];
+  /** How many rows the provider sent, including hidden and unreadable ones. */
+  receivedRowCount: number;
   unreadableRowCount: number;
   /** True when the row limit was reached before the end of the window. */
   isTruncated: boolean;

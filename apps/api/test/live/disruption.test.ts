@@ -70,6 +70,29 @@ test('a cancelled train is listed for ten minutes after it was due', async (t) =
   assert.deepEqual(listDepartureTimes(await getBoard()), []);
 });
 
+test('a past after lists the trains cancelled since then, and no departed ones', async (t) => {
+  const trains = [
+    createTrain('too old', 'RDG 07:20, PAD 07:50', { cancelled: true }),
+    createTrain('cancelled', 'RDG 07:35, PAD 08:05', { cancelled: true }),
+    createTrain('departed', 'RDG 07:45, PAD 08:15'),
+    createTrain('upcoming', 'RDG 08:10, PAD 08:40'),
+  ];
+  const { getBoard } = await startServer(t, { trains });
+
+  const board = await getBoard('from=RDG&to=PAD&after=2027-01-12T07:35');
+
+  assert.deepEqual(listDepartureTimes(board), ['07:35', '08:10']);
+});
+
+test('a recent after keeps a train that was cancelled just before it', async (t) => {
+  const trains = [createTrain('a', 'RDG 07:55, PAD 08:25', { cancelled: true })];
+  const { getBoard } = await startServer(t, { trains });
+
+  const board = await getBoard('from=RDG&to=PAD&after=2027-01-12T08:00');
+
+  assert.deepEqual(listDepartureTimes(board), ['07:55']);
+});
+
 for (const [query, expectedStatus] of [
   ['from=RDG&to=TWY', 'onTime'],
   ['from=RDG&to=none', 'onTime'],

@@ -72,15 +72,19 @@ export function toBoardRequest(query: BoardQuery, now: number): BoardRequest {
   };
 }
 
-/** Returns the earliest departure time at which a cancelled service is still listed. */
-export function getRetentionStart(now: number): number {
+function getRetentionStart(now: number): number {
   return roundDown(now, MS_PER_MINUTE) - CANCELLED_RETENTION_MINUTES * MS_PER_MINUTE;
 }
 
 /** The provider adds late trains that were scheduled before the span's start. */
 export function getUpcomingSpan({ after, until }: BoardRequest, now: number): Span {
   return {
-    start: Math.max(after ?? -Infinity, getRetentionStart(now)),
+    start: after !== null && after > now ? after : getRetentionStart(now),
     end: until ?? now + DEFAULT_SPAN_MS,
   };
+}
+
+/** Returns the earliest departure time at which a cancelled service is listed. */
+export function getListingStart(request: BoardRequest, now: number): number {
+  return Math.min(getUpcomingSpan(request, now).start, request.after ?? Infinity);
 }

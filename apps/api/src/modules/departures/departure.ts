@@ -26,6 +26,8 @@ interface ResolveContext {
 
 async function loadStops(row: BoardRow, loader: ServiceLoader): Promise<Stop[] | undefined> {
   if (row.laterStops) return listStops(row);
+  // Nobody needs the arrival of a cancelled train enough to spend a call on it.
+  if (row.source.isCancelled) return undefined;
   const stops = (await loader.loadService(row.serviceId))?.stops ?? [];
   const sourceIndex = stops.findIndex(
     ({ crs, departure }) =>

@@ -1,7 +1,7 @@
 import type { BoardRow } from '../../provider/model';
 import { getBestKnownTime } from '../../provider/stop-event';
 import { getFinalArrival, hasExpired, SERVICE_RETENTION_MS } from '../service/progress';
-import { getRetentionStart, type BoardRequest } from './board-request';
+import { getListingStart, getUpcomingSpan, type BoardRequest } from './board-request';
 import { hasDeparted, haveAllPortionsExpired } from './board-row';
 import { isCancelledForJourney, type Departure } from './departure';
 
@@ -12,11 +12,10 @@ function getLatestDeparture({ source: { departure } }: BoardRow): number {
 /** Rules out the rows that no portion can qualify, before any portion is loaded. */
 export function mayBeListed(row: BoardRow, request: BoardRequest, now: number): boolean {
   const { departure, isCancelled } = row.source;
-  const isWaiting = !isCancelled && !hasDeparted(row, now);
-  if (isWaiting && departure.report === 'delayed') return true;
-  if (getLatestDeparture(row) < (request.after ?? -Infinity)) return false;
-  if (isWaiting || getLatestDeparture(row) >= getRetentionStart(now)) return true;
-  return !isCancelled && request.includesEarlier && !haveAllPortionsExpired(row, now);
+  if (departure.report === 'delayed' && !isCancelled && !hasDeparted(row, now)) return true;
+  if (getLatestDeparture(row) >= getListingStart(request, now)) return true;
+  if (isCancelled || request.after !== null) return false;
+  return request.includesEarlier && !haveAllPortionsExpired(row, now);
 }
 
 /** Decides for a row that passed `mayBeListed`. */
@@ -24,7 +23,8 @@ export function isListed(departure: Departure, request: BoardRequest, now: numbe
   const { row, ride } = departure;
   const departAt = getLatestDeparture(row);
   if (!hasDeparted(row, now)) return true;
-  if (isCancelledForJourney(departure) && departAt >= getRetentionStart(now)) return true;
+  const isRecent = departAt >= getUpcomingSpan(request, now).start;
+  if (isRecent && isCancelledForJourney(departure)) return true;
   if (!request.includesEarlier) return false;
   // With no final arrival, only a recent departure proves that the train qualifies.
   if (getFinalArrival(ride.stops) === null) return now - departAt <= SERVICE_RETENTION_MS;

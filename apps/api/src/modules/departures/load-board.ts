@@ -9,7 +9,14 @@ import { resolveDepartures } from './departure';
 import { readEarlierRows } from './earlier-rows';
 import { isListed, isMissingStops, mayBeListed } from './listing';
 import { PageReader } from './page-reader';
-import { mergeRowSets, readBuses, readSpan, toPageQuery, type SpanQuery } from './paging';
+import {
+  mergeRowSets,
+  readBuses,
+  readCancelledTrains,
+  readSpan,
+  toPageQuery,
+  type SpanQuery,
+} from './paging';
 import { toServiceSummary } from './service-summary';
 
 const MAX_UPCOMING_PAGE_COUNT = 32;
@@ -37,6 +44,9 @@ export async function loadBoard(
   ]);
 
   const pendingRowSets = [readSpan(reader, query), readBuses(reader, query)];
+  if (after !== null && after < span.start) {
+    pendingRowSets.push(readCancelledTrains(reader, { ...query, start: after, end: span.start }));
+  }
   if (request.includesEarlier) {
     const earlierReader = new PageReader(store, loader, MAX_EARLIER_PAGE_COUNT);
     const end = Math.min(now, span.end);

@@ -73,3 +73,9 @@ export async function readBuses(reader: PageReader, query: SpanQuery): Promise<R
   const rows = allBuses.rows.filter((row) => getScheduledDeparture(row) >= query.start);
   return query.isDetailed && rows.length > 0 ? readSpan(reader, busQuery) : { ...allBuses, rows };
 }
+
+/** Reads the trains in a past span that were cancelled. They need no calling points. */
+export async function readCancelledTrains(reader: PageReader, query: SpanQuery): Promise<RowSet> {
+  const { rows, isComplete } = await readSpan(reader, { ...query, isDetailed: false });
+  return { rows: rows.filter(({ source }) => source.isCancelled), isComplete };
+}
