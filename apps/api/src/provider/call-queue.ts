@@ -10,13 +10,20 @@ const QUEUE_PRIORITIES = { primary: 1, followUp: 0 };
 const CALL_TIMEOUT_MS = 7000;
 
 // Queue limits, as the seconds that the queued calls take to send.
-const MAX_BACKLOG_SECONDS = { primary: 3, followUp: 6 };
+const MAX_BACKLOG_SECONDS = { primary: 1.5, followUp: 6 };
 const MAX_FOLLOW_UP_BACKLOG_SECONDS = 1;
-const CONGESTED_BACKLOG_SECONDS = 0.25;
+const CONGESTED_BACKLOG_SECONDS = 0.5;
 
 const INITIAL_BACKOFF_MS = 400;
 const MAX_BACKOFF_MS = 3200;
 const MAX_RETRY_AFTER_MS = 60_000;
+
+// Created once, because capturing a stack trace is most of the cost of shedding a request.
+const FULL_ERROR = new ProviderError('overloaded', 'The provider call queue is full');
+const PAUSED_ERROR = new ProviderError('overloaded', 'Provider calls are paused after an HTTP 429');
+const CLOSED_ERROR = new ProviderError('overloaded', 'The server is shutting down');
+
+export type QueueStatus = Pick<CallQueue, 'isCongested' | 'assertCapacity'>;
 
 /** A bounded priority queue that spaces the calls to one product evenly. */
 export class CallQueue {
@@ -35,16 +42,18 @@ export class CallQueue {
     return this.queue.size > CONGESTED_BACKLOG_SECONDS * this.callsPerSecond;
   }
 
+  /** Throws the error with which `run` would refuse a call of `priority`. */
+  assertCapacity(priority: CallPriority): void {
+    if (this.isClosed) throw CLOSED_ERROR;
+    if (this.resumeAt - performance.now() > MAX_BACKOFF_MS) throw PAUSED_ERROR;
+    if (!this.hasCapacity(priority)) throw FULL_ERROR;
+  }
+
   async run<Result>(
     call: (signal: AbortSignal) => Promise<Result>,
     priority: CallPriority,
   ): Promise<Result> {
-    if (this.resumeAt - performance.now() > MAX_BACKOFF_MS) {
-      throw new ProviderError('overloaded', 'Provider calls are paused after an HTTP 429');
-    }
-    if (this.isClosed || !this.hasCapacity(priority)) {
-      throw new ProviderError('overloaded', 'The provider call queue is full');
-    }
+    this.assertCapacity(priority);
     const controller = new AbortController();
     const { signal } = controller;
     const abortCall = () => controller.abort(createTimeoutError(CALL_TIMEOUT_MS));
@@ -78,8 +87,7 @@ export class CallQueue {
     this.isClosed = true;
     this.queue.pause();
     clearTimeout(this.resumeTimer);
-    const error = new ProviderError('overloaded', 'The server is shutting down');
-    for (const controller of this.controllers) controller.abort(error);
+    for (const controller of this.controllers) controller.abort(CLOSED_ERROR);
   }
 
   private hasCapacity(priority: CallPriority): boolean {

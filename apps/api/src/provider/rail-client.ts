@@ -2,7 +2,7 @@ import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { CLOCK, type Clock } from '../common/clock';
 import { LOGGER, type Logger } from '../common/logger';
 import { SETTINGS, type Settings } from '../common/settings';
-import type { CallPriority } from './call-queue';
+import type { CallPriority, QueueStatus } from './call-queue';
 import { mapBoard } from './map-board';
 import { mapReasonTexts } from './map-reasons';
 import { mapService } from './map-service';
@@ -41,8 +41,8 @@ export class RailClient implements OnApplicationShutdown {
     }
   }
 
-  isCongested(product: 'boards' | 'services'): boolean {
-    return this[product].queue.isCongested;
+  getQueueStatus(product: 'boards' | 'services'): QueueStatus {
+    return this[product].queue;
   }
 
   async fetchBoardPage(query: PageQuery, priority: CallPriority): Promise<BoardPage> {

@@ -3,6 +3,7 @@ import type { Clock } from '../common/clock';
 import { encodeJson, type CacheableReply, type EncodedJson } from '../common/encoded-json';
 import { FetchCache, LIVE_MAX_AGE_MS, type Fetched } from '../common/fetch-cache';
 import { formatLondonDateTime } from '../common/london-time';
+import type { QueueStatus } from './call-queue';
 import { createTimeoutError, ProviderError } from './provider-error';
 
 /** The app gives up at 10 s, and the server promises an answer within 8 s. */
@@ -19,7 +20,8 @@ interface ReplyCacheOptions {
   maxBytes: number;
   /** The age up to which a reply is served as stale when it cannot be refreshed. */
   staleMaxAgeMs: number;
-  isCongested: () => boolean;
+  /** The queue that a reply's primary call joins. */
+  queue: QueueStatus;
 }
 
 interface Entry extends Fetched {
@@ -52,11 +54,15 @@ export class ReplyCache {
   }
 
   async getReply(key: string, loadReply: () => Promise<Fetched>): Promise<CacheableReply> {
-    const { clock, isCongested, staleMaxAgeMs } = this.options;
+    const { clock, queue, staleMaxAgeMs } = this.options;
+    const fetchEntry = () => {
+      queue.assertCapacity('primary');
+      return loadEntry(loadReply);
+    };
     try {
       const { body, fetchedAt } =
-        this.entries.get(key, isCongested() ? CONGESTED_MAX_AGE_MS : LIVE_MAX_AGE_MS) ??
-        (await this.entries.refresh(key, () => loadEntry(loadReply)));
+        this.entries.get(key, queue.isCongested ? CONGESTED_MAX_AGE_MS : LIVE_MAX_AGE_MS) ??
+        (await this.entries.refresh(key, fetchEntry));
       const remainingMs = Math.max(0, fetchedAt + LIVE_MAX_AGE_MS - clock.now());
       return { body, sharedMaxAgeSeconds: Math.floor(remainingMs / 1000) };
     } catch (error) {

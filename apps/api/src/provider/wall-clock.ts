@@ -1,7 +1,8 @@
 import { MS_PER_MINUTE } from '@rightaway/shared';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
-import { LONDON_ZONE } from '../common/london-time';
+import { HOUR_MS, roundDown } from '../common/instants';
+import { formatLondonDateTime, LONDON_ZONE } from '../common/london-time';
 
 /** The instants that a UK time can mean. They differ only in the hour that repeats in October. */
 export interface WallClockTime {
@@ -9,19 +10,16 @@ export interface WallClockTime {
   last: number;
 }
 
-function toLondonTime(instant: number): DateTime {
-  return DateTime.fromMillis(instant, { zone: LONDON_ZONE });
-}
-
-function getOccurrences(time: DateTime): WallClockTime {
-  const instants = time.getPossibleOffsets().map((occurrence) => occurrence.toMillis());
+function findOccurrences(minute: string): WallClockTime {
+  const occurrences = DateTime.fromISO(minute, { zone: LONDON_ZONE }).getPossibleOffsets();
+  const instants = occurrences.map((occurrence) => occurrence.toMillis());
   return { first: Math.min(...instants), last: Math.max(...instants) };
 }
 
 // Each zone conversion goes through Intl, and one detailed page holds about a thousand times.
 const timesByMinute = new LRUCache<string, WallClockTime>({
   max: 10_000,
-  memoMethod: (minute) => getOccurrences(DateTime.fromISO(minute, { zone: LONDON_ZONE })),
+  memoMethod: findOccurrences,
 });
 
 /** Parses a call time, which has no offset, and drops its seconds. Returns null if invalid. */
@@ -37,22 +35,30 @@ export function resolveWallClockTime(time: WallClockTime, notBefore: number): nu
   return time.first >= notBefore ? time.first : time.last;
 }
 
+function formatWallClockTime(instant: number): string {
+  return formatLondonDateTime(instant).replace(/\+.*/, '');
+}
+
+function isSummerTime(instant: number): boolean {
+  return formatLondonDateTime(instant).endsWith('+01:00');
+}
+
 /**
  * Returns the time parameters of a board from `start`, and the instant that it is sure to reach.
  * The provider does not document how it reads them across a clock change, so a start in the
  * repeated hour moves to just before it, and the skipped hour counts against the window.
  */
 export function getBoardWindow(start: number, minutes: number, maxMinutes: number) {
-  const { first, last } = getOccurrences(toLondonTime(start));
-  const startTime =
-    first === last ? toLondonTime(start) : toLondonTime(first).startOf('hour').minus({ minute: 1 });
-  const leadMinutes = (start - startTime.toMillis()) / MS_PER_MINUTE;
-  const windowMinutes = Math.min(minutes + Math.ceil(leadMinutes), maxMinutes);
-  const endTime = startTime.plus({ minutes: windowMinutes });
-  const skippedMinutes = Math.max(0, endTime.offset - startTime.offset);
+  const time = timesByMinute.memo(formatWallClockTime(start));
+  const windowStart =
+    time.first === time.last ? start : roundDown(time.first, HOUR_MS) - MS_PER_MINUTE;
+  const leadMinutes = Math.ceil((start - windowStart) / MS_PER_MINUTE);
+  const windowMinutes = Math.min(minutes + leadMinutes, maxMinutes);
+  const end = windowStart + windowMinutes * MS_PER_MINUTE;
+  const hasSkippedHour = isSummerTime(end) && !isSummerTime(windowStart);
   return {
-    time: startTime.toFormat("yyyyMMdd'T'HHmmss"),
+    time: formatWallClockTime(windowStart).replace(/[-:]/g, ''),
     windowMinutes,
-    end: endTime.toMillis() - skippedMinutes * MS_PER_MINUTE,
+    end: hasSkippedHour ? end - HOUR_MS : end,
   };
 }

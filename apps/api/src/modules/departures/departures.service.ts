@@ -28,7 +28,7 @@ export class DeparturesService {
       clock,
       maxBytes: MAX_CACHE_BYTES,
       staleMaxAgeMs: STALE_MAX_AGE_MS,
-      isCongested: () => client.isCongested('boards'),
+      queue: client.getQueueStatus('boards'),
     });
   }
 

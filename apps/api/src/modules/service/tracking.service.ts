@@ -33,7 +33,7 @@ export class TrackingService {
       clock,
       maxBytes: MAX_CACHE_BYTES,
       staleMaxAgeMs: STALE_MAX_AGE_MS,
-      isCongested: () => client.isCongested('services'),
+      queue: client.getQueueStatus('services'),
     });
   }
 
