@@ -13,14 +13,18 @@ interface TimedRow {
   scheduledAt: number;
 }
 
+function getRouteKey({ origin, destination, platform }: RawRow): string {
+  return [origin?.[0]?.crs, destination?.[0]?.crs, platform].join();
+}
+
 /**
- * Rows are in time order, and two trains do not leave for one terminus in the same minute. Both
- * facts help to place a departure in the repeated October hour.
+ * Rows are in time order, and two trains on one route do not leave one platform in the same minute.
+ * Both facts help to place a departure in the repeated October hour.
  */
 function getEarliestDeparture(row: RawRow, previous: TimedRow | undefined): number {
   if (!previous) return 0;
-  const hasSameTerminus = row.destination?.[0]?.crs === previous.row.destination?.[0]?.crs;
-  return previous.scheduledAt + (hasSameTerminus ? 1 : 0);
+  const isSameRoute = getRouteKey(row) === getRouteKey(previous.row);
+  return previous.scheduledAt + (isSameRoute ? 1 : 0);
 }
 
 function mapRowList(board: RawBoard, mode: VehicleMode, now: number) {

@@ -102,6 +102,17 @@ for (const [time, departedCount] of [
   });
 }
 
+test('two trains that leave in the same minute stay in the same occurrence', async (t) => {
+  const trains = [
+    createTrain('a', 'OXF 00:50, RDG 01:15, PAD 01:45'),
+    createTrain('b', 'SWI 00:45, RDG 01:15, PAD 01:45'),
+  ];
+
+  const services = await listServices(t, '2027-10-31T00:40+01:00', trains);
+
+  assert.deepEqual(listTimesWithOffset(services, 'departAt'), ['01:15:00+01:00', '01:15:00+01:00']);
+});
+
 test('a delay into the repeated hour is late, not early', async (t) => {
   const train = createTrain('a', 'RDG 01:50, PAD 01:58', { delayMinutes: 25 });
 
