@@ -40,6 +40,12 @@ export default defineConfig(
     files: ['**/test/**', 'e2e/**', '**/*.{js,cjs,mjs}'],
     extends: [tseslint.configs.disableTypeChecked],
   },
+  {
+    // Metro and Jest load their configuration as CommonJS.
+    files: ['apps/mobile/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   restrictImports(['apps/*/src/**', 'packages/*/src/**']),
   restrictImports(['apps/mobile/app/**', 'apps/mobile/src/features/**'], {
     regex: '^@/features/[^/]+/|^\\.\\./\\.\\./',

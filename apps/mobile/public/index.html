@@ -11,18 +11,25 @@
         height: 100%;
         margin: 0;
         overflow: hidden;
-        /* Without this, a rightward swipe also triggers the browser's Back gesture. */
         overscroll-behavior: none;
         /* Painted before the bundle loads, so that a dark start has no white flash. */
         background: light-dark(#d9fbf4, #0b2b30);
         /* A text selection would cancel a mouse drag of the pager. */
         user-select: none;
       }
+      /* Without this, a rightward swipe also triggers the browser's Back gesture. */
+      div {
+        touch-action: pan-y pinch-zoom;
+      }
       #root {
         display: flex;
         height: 100%;
       }
-      :focus-visible {
+      /* The pager. With hidden overflow, moving the focus could scroll it between two pages. */
+      div:has(> nav) {
+        overflow: clip !important;
+      }
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#0f766e, #5eead4);
       }
     </style>

@@ -8,6 +8,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Joins the given facts with dots. A line never breaks between a number and its unit. */
+export function formatFacts(facts: readonly (string | null | false)[]): string {
+  return facts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/(\d) (?=[a-z])/g, '$1\u00A0');
+}
+
 /** Returns "a", "a and b" or "a, b and c". */
 export function formatList(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');

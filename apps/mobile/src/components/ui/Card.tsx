@@ -47,5 +47,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   padded: { paddingVertical: spacing.lg },
   // Fractional item heights would otherwise leave a hairline gap between slices.
-  overlap: { marginTop: -0.5 },
+  overlap: { marginTop: -1 },
 }));

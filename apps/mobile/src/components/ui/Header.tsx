@@ -8,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 /** The header of a pager page. Its children are buttons. */
 export function PageHeader({
   overline,
@@ -23,7 +25,10 @@ export function PageHeader({
       </Text>
       <Row style={styles.titleRow}>
         <Column fill>
-          <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+          <Text
+            role="heading"
+            variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          >
             {title}
           </Text>
         </Column>

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ComponentProps, PropsWithChildren, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing, useColors, useTextLayout } from '@/theme';
+import { radii, sizes, spacing, useColors, useTextLayout } from '@/theme';
 
 /** The gradient canvas, with a centred column that avoids the notch and the keyboard. */
 export function Screen({ children }: PropsWithChildren) {
@@ -36,14 +36,15 @@ interface ScreenScrollProps extends ComponentProps<typeof ScrollView> {
 }
 
 export function ScreenScroll({ hasPagerBar = false, ...props }: ScreenScrollProps) {
-  const padding = useContentPadding({ hasPagerBar });
+  const { paddingBottom } = useContentPadding({ hasPagerBar });
   return (
     <ScrollView
       // Lets a keyboard scroll content that has no focusable control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.content, padding]}
+      style={styles.scroll}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       {...props}
     />
   );
@@ -52,5 +53,11 @@ export function ScreenScroll({ hasPagerBar = false, ...props }: ScreenScrollProp
 const styles = StyleSheet.create({
   canvas: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxColumnWidth },
+  // Cards keep their rounded corners as they scroll under the header.
+  scroll: {
+    marginHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.field,
+    borderTopRightRadius: radii.field,
+  },
   content: { flexGrow: 1, gap: spacing.md },
 });

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { PullToRefresh, useContentPadding } from '@/components/ui';
+import { List, PullToRefresh } from '@/components/ui';
 import { useJourneyStore } from '@/features/journeys';
 import { Tip } from '@/features/tips';
 import { useManualRefresh } from '@/services/refresh';
@@ -26,7 +26,6 @@ function chooseTip(items: readonly HomeItem[]): string {
 }
 
 export function HomeList({ items }: { items: HomeItem[] }) {
-  const padding = useContentPadding({ hasPagerBar: true });
   const { refreshPage, isRefreshing } = useManualRefresh('home');
   const isFocused = useIsFocused();
   const lastSaved = useJourneyStore((state) => state.lastSaved);
@@ -45,17 +44,15 @@ export function HomeList({ items }: { items: HomeItem[] }) {
   }, [isFocused, items, lastSaved]);
 
   return (
-    <FlashList
+    <List
+      hasPagerBar
       ref={listRef}
       testID="home-list"
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      // At the top of the list, a journey that becomes active must appear in view, not above it.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={padding}
+
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={() => refreshPage()} />}
       ListFooterComponent={<Tip message={chooseTip(items)} />}
     />

@@ -11,10 +11,11 @@ import { CardNotes } from './CardNotes';
 import { EntryRow } from './EntryRow';
 import { NoticeRow } from './NoticeRow';
 
-const sectionHeaders: Record<SectionName, { title: string; icon?: IconName }> = {
+const sectionHeaders: Record<SectionName | 'all', { title: string; icon?: IconName }> = {
   spotlight: { title: 'Spotlight', icon: 'star' },
   active: { title: 'Active now', icon: 'radio-button-on' },
   other: { title: 'Other journeys' },
+  all: { title: 'Saved journeys' },
 };
 
 function renderCardItem(item: CardItem) {
@@ -45,7 +46,9 @@ function ListItem({ item }: { item: HomeItem }) {
     return (
       <View style={styles.spaced}>
         {item.type === 'section' ? (
-          <SectionHeader {...sectionHeaders[item.name]} />
+          <SectionHeader
+            {...sectionHeaders[item.name === 'other' && item.isFirst ? 'all' : item.name]}
+          />
         ) : (
           <CollapsedCard journey={item.journey} />
         )}

@@ -87,6 +87,10 @@ function formatPlatforms({ platformTo }: Ride, { platform, mode }: Ride): string
   ];
 }
 
+function formatFallback({ stdFrom, etdFrom, status }: Ride): string {
+  return status === 'late' ? `${stdFrom} (exp ${etdFrom})` : stdFrom;
+}
+
 export function describeChange(change: Change, stations: StationMap): ChangeView {
   const { level, minutes, inbound, onward, fallback } = change;
   const margin = describeMargin(change);
@@ -96,9 +100,7 @@ export function describeChange(change: Change, stations: StationMap): ChangeView
   const advisedMinutes = stations.get(onward.fromCrs)?.interchangeMinutes ?? 0;
   if (level === 'red') details.unshift('Likely to be missed');
   if (level === 'red' || level === 'amber') {
-    details.push(
-      `If missed: ${fallback?.departAt ? getClockTime(fallback.departAt) : 'no later train listed'}`,
-    );
+    details.push(`If missed: ${fallback ? formatFallback(fallback) : 'no later train listed'}`);
   }
   if (level === 'green' && minutes !== null && minutes < advisedMinutes)
     details.push(`Station advises ${advisedMinutes} min`);

@@ -43,7 +43,7 @@ export type CardItem =
 /** Home is one flat list, so that a card with hundreds of rows is virtualised. */
 export type HomeItem = { key: string } & (
   | (CardItem & { isLastInCard: boolean })
-  | { type: 'section'; name: SectionName }
+  | { type: 'section'; name: SectionName; isFirst: boolean }
   | { type: 'collapsed'; journey: Journey }
 );
 
@@ -139,7 +139,11 @@ export function buildHomeItems({ sections, cards, expandedById }: HomeLayout): H
   const items: HomeItem[] = [];
   const shownNotices = new Set<string>();
   for (const name of sectionNames) {
-    if (sections[name].length > 0) items.push({ type: 'section', key: name, name });
+    // The list holds its first visible item in position. A constant first key keeps an unscrolled
+    // list at the top when a journey becomes active, so that the journey appears in view.
+    const isFirst = items.length === 0;
+    if (sections[name].length > 0)
+      items.push({ type: 'section', key: isFirst ? 'top' : name, name, isFirst });
     for (const journey of sections[name]) {
       const card = cards.get(journey.id);
       if (!card) {

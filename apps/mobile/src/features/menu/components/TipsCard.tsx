@@ -26,7 +26,7 @@ export function TipsCard() {
         icon="bulb-outline"
         title="Show tips"
         caption={
-          settings.expert ? 'Short hints around the app' : 'Only Expert Users can switch tips off'
+          settings.expert ? 'Short hints around the app' : 'Expert Users can switch tips off'
         }
       >
         <Switch

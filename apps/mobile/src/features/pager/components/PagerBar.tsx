@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useIsTracking } from '@/features/detail';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useColors } from '@/theme';
 import { useArrowKeys } from '../hooks/useArrowKeys';
 import { usePageHaptic } from '../hooks/usePageHaptic';
 import { pages } from '../model/pages';
@@ -19,6 +20,7 @@ export interface PagerBarProps {
 
 export function PagerBar({ state, position }: PagerBarProps) {
   const styles = useStyles();
+  const { canvasBottom } = useColors();
   const insets = useSafeAreaInsets();
   const isTracking = useIsTracking();
   const [itemWidth, setItemWidth] = useState(0);
@@ -35,8 +37,13 @@ export function PagerBar({ state, position }: PagerBarProps) {
   return (
     <View
       role="navigation"
-      style={[styles.anchor, { bottom: Math.max(insets.bottom, spacing.lg) }]}
+      style={[styles.anchor, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
     >
+      <LinearGradient
+        colors={[`${canvasBottom}00`, canvasBottom]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <View style={styles.bar}>
         <View role="tablist" style={styles.items}>
           <Animated.View
@@ -79,12 +86,14 @@ export function PagerBar({ state, position }: PagerBarProps) {
 const useStyles = createThemedStyles((colors) => ({
   anchor: {
     position: 'absolute',
+    bottom: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxColumnWidth,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     padding: BAR_PADDING,
     borderRadius: radii.pill,

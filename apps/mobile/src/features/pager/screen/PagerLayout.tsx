@@ -1,9 +1,8 @@
 import { TopTabs } from 'expo-router/js-top-tabs';
 import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { swipeListeners } from '@/components/ui';
+import { FocusBoundary, swipeListeners } from '@/components/ui';
 import { useReducedMotion } from '@/theme';
-import { PageFrame } from '../components/PageFrame';
 import { PagerBar, type PagerBarProps } from '../components/PagerBar';
 import { pages } from '../model/pages';
 
@@ -23,7 +22,9 @@ export function PagerLayout() {
       tabBar={({ state, position }: PagerBarProps) => (
         <PagerBar state={state} position={position} />
       )}
-      screenLayout={({ children }: { children: ReactElement }) => <PageFrame>{children}</PageFrame>}
+      screenLayout={({ children }: { children: ReactElement }) => (
+        <FocusBoundary>{children}</FocusBoundary>
+      )}
       screenListeners={swipeListeners}
       screenOptions={{ animationEnabled: !isMotionReduced }}
     >

@@ -7,7 +7,13 @@ import {
 } from '@rightaway/shared';
 import type { IconName } from '@/components/ui';
 import { MAX_LEGS, type LegStations } from '@/features/journeys';
-import { formatCount, formatDate, formatDuration, UNKNOWN_VALUE } from '@/services/format';
+import {
+  formatCount,
+  formatDate,
+  formatDuration,
+  formatFacts,
+  UNKNOWN_VALUE,
+} from '@/services/format';
 
 export const segmentModes: Record<Segment['mode'], { name: string; icon: IconName }> = {
   train: { name: 'Train', icon: 'train-outline' },
@@ -60,7 +66,7 @@ export function describeSegment(segment: Segment): { title: string; caption: str
     calls.length === 0 ? 'non-stop' : formatCount(calls.length, 'stop'),
     `arr ${getClockTime(arriveAt)}`,
   ];
-  return { title: `${fromName} → ${toName}`, caption: facts.filter(Boolean).join(' · ') };
+  return { title: `${fromName} → ${toName}`, caption: formatFacts(facts) };
 }
 
 /** Returns the route as a journey's legs, or null if it has too many or a link between two. */

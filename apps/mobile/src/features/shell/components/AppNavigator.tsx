@@ -3,13 +3,18 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
+import { FocusBoundary } from '@/components/ui';
 import { fontScaleMultipliers, settingsStore } from '@/features/settings';
 import { useStationSync } from '@/features/stations';
 import { useExpertNotice } from '@/features/tips';
 import { FontScaleContext, useColors } from '@/theme';
-import { EnvironmentPill } from './EnvironmentPill';
+import { EnvironmentLabel } from './EnvironmentLabel';
 import { ToastHost } from './ToastHost';
+
+// In a browser, a card hides the screen below it. The pager would then measure zero and unmount
+// its side pages, losing their state.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 export function AppNavigator() {
   const colors = useColors();
@@ -29,8 +34,12 @@ export function AppNavigator() {
     >
       <FontScaleContext value={fontScaleMultipliers[fontScale]}>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false }} />
-        <EnvironmentPill />
+        <EnvironmentLabel>
+          <Stack
+            screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+            screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+          />
+        </EnvironmentLabel>
         <ToastHost />
       </FontScaleContext>
     </ThemeProvider>

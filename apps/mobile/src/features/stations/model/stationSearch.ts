@@ -35,7 +35,8 @@ function splitWords(text: string): string[] {
 function normalizeName(text: string): string {
   return splitWords(text)
     .map((word) => canonicalWords.get(word) ?? word)
-    .join(' ');
+    .join(' ')
+    .replace(/( (rail|railway|train))? station$/, '');
 }
 
 /** Returns the entries in tie-break order: London termini, major stations, then shorter names. */

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Station } from '@rightaway/shared';
 import { Redirect, router, useNavigation } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
@@ -8,11 +8,11 @@ import {
   Column,
   EmptyState,
   IconButton,
+  List,
   Screen,
   SectionHeader,
   StackHeader,
   TextField,
-  useContentPadding,
 } from '@/components/ui';
 import { Tip } from '@/features/tips';
 import { spacing } from '@/theme';
@@ -26,7 +26,6 @@ export function StationPickerScreen() {
   const request = usePickerStore((state) => state.request);
   const recentCodes = recentStationsStore.useValue((state) => state.crsCodes);
   const stations = useStations();
-  const padding = useContentPadding({ hasPagerBar: false });
   const listRef = useRef<FlashListRef<Station>>(null);
   const [input, setInput] = useState('');
   const query = input.trim();
@@ -85,14 +84,13 @@ export function StationPickerScreen() {
         />
         {!query && results.length > 0 && <SectionHeader title="Recent" icon="time-outline" />}
       </Column>
-      <FlashList
+      <List
         ref={listRef}
         data={results}
         keyExtractor={(station) => station.crs}
-        keyboardShouldPersistTaps="handled"
+
         maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={padding}
+
         renderItem={({ item, index: rowIndex }) => (
           <CardSlice isFirst={rowIndex === 0} isLast={rowIndex === results.length - 1}>
             <StationRow station={item} query={query} onSelect={selectStation} />

@@ -1,7 +1,7 @@
 import { getClockTime, type Portion, type VehicleMode } from '@rightaway/shared';
 import type { IconName } from '@/components/ui';
 import { shortenStationName } from '@/features/stations';
-import { formatCount, UNKNOWN_VALUE } from '@/services/format';
+import { formatCount, formatFacts, UNKNOWN_VALUE } from '@/services/format';
 import type { Tone } from '@/theme';
 import type { Ride } from './ride';
 
@@ -84,7 +84,7 @@ function describeFacts(ride: Ride, arrivalStationName: string | undefined): stri
     operator,
     ride.mode === 'train' && carriages,
   ];
-  return [facts.filter(Boolean).join(' · ')];
+  return [formatFacts(facts)];
 }
 
 export function describeRide(ride: Ride, arrivalStationName?: string): TrainRowView {
