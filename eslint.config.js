@@ -46,6 +46,27 @@ export default defineConfig(
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    // These exist in Node and browsers, so only a phone would reveal that Hermes lacks them.
+    files: ['apps/mobile/src/**', 'packages/shared/src/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'Intl', 'Iterator', 'Temporal'],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'fromAsync',
+          'union',
+          'intersection',
+          'difference',
+          'toLocaleString',
+          'toLocaleDateString',
+          'toLocaleTimeString',
+        ].map((property) => ({ property, message: 'Missing or unreliable on Hermes.' })),
+      ],
+    },
+  },
   restrictImports(['apps/*/src/**', 'packages/*/src/**']),
   restrictImports(['apps/mobile/app/**', 'apps/mobile/src/features/**'], {
     regex: '^@/features/[^/]+/|^\\.\\./\\.\\./',

@@ -49,7 +49,12 @@ export const test = base.extend({
       const standIn = await startStandIn({ clock, network });
       standIn.setTrains(trains);
       options.configureProvider?.(standIn);
-      const api = await startApiServer({ port: apiPort, webUrl, clock, standIn });
+      const api = await startApiServer({
+        port: apiPort,
+        webUrl,
+        clock,
+        serverEnv: standIn.serverEnv,
+      });
       servers.push(api, standIn);
 
       await page.clock.install({ time: clock.now() });

@@ -1,5 +1,5 @@
 import type * as Api from '@rightaway/api';
-import type { Clock, StandIn } from '@rightaway/dev';
+import type { Clock } from '@rightaway/dev';
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -35,15 +35,16 @@ interface ApiOptions {
   port: number;
   webUrl: string;
   clock: Clock;
-  standIn: StandIn;
+  /** The provider's addresses and keys, and any other settings. */
+  serverEnv: Record<string, string>;
 }
 
-/** Starts the production build of the server, with `standIn` as its provider. */
-export async function startApiServer({ port, webUrl, clock, standIn }: ApiOptions) {
+/** Starts the production build of the server. */
+export async function startApiServer({ port, webUrl, clock, serverEnv }: ApiOptions) {
   const buildUrl = pathToFileURL(path.join(ROOT_DIRECTORY, 'apps/api/dist/index.js'));
   const api = (await import(buildUrl.href)) as typeof Api;
   const settings = api.parseSettings({
-    ...standIn.serverEnv,
+    ...serverEnv,
     CORS_ORIGINS: webUrl,
     LOG_LEVEL: 'silent',
   });

@@ -70,6 +70,7 @@ test.each([
   [['08:04'], 'Leaves in 4 min'],
   [['07:55 08:06'], 'Leaves in 6 min'],
   [['08:00'], 'Due now'],
+  [['08:04 No report'], 'Due in 4 min'],
   [['09:05'], 'Leaves in 1 h 05'],
   [['08:02 Cancelled', '08:09'], '08:09 in 9 min'],
   [['08:02 Delayed', '08:09'], '08:09 in 9 min'],

@@ -43,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
-    boxShadow: `0 10px 14px -4px ${colors.shadow}`,
+    boxShadow: `0 14px 12px -8px ${colors.shadow}`,
   },
   padded: { paddingVertical: spacing.lg },
   // Fractional item heights would otherwise leave a hairline gap between slices.

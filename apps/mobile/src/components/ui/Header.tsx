@@ -17,6 +17,7 @@ export function PageHeader({
   children,
 }: PropsWithChildren<{ overline: string; title: string }>) {
   const { isCompact } = useTextLayout();
+  const regularVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <Column style={styles.pageHeader}>
       <DocumentTitle title={title} />
@@ -25,10 +26,7 @@ export function PageHeader({
       </Text>
       <Row style={styles.titleRow}>
         <Column fill>
-          <Text
-            role="heading"
-            variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          >
+          <Text role="heading" variant={isCompact ? 'cardTitle' : regularVariant}>
             {title}
           </Text>
         </Column>

@@ -62,9 +62,12 @@ export function CardHeader({ item: { journey, countdown, isCollapsible } }: { it
 export function CollapsedCard({ journey }: { journey: Journey }) {
   const stations = useStations();
   const { isCompact } = useTextLayout();
-  const caption = [formatRoute(journey.legs, stations), ...journey.windows.map(formatWindow)].join(
-    ' · ',
-  );
+  const caption = [
+    formatRoute(journey.legs, stations),
+    journey.windows.map(formatWindow).join(' · '),
+  ]
+    .join('\n')
+    .trim();
   return (
     <Card style={styles.collapsed}>
       <Row gap="xs">

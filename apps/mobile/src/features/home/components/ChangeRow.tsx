@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Pill, Row, Text } from '@/components/ui';
+import { Column, Pill, Row, Text } from '@/components/ui';
 import { TIME_COLUMN_WIDTH } from '@/features/trains';
 import { createThemedStyles, radii, spacing, useTextLayout } from '@/theme';
 import type { ChangeView } from '../model/entryView';
@@ -7,6 +7,7 @@ import type { ChangeView } from '../model/entryView';
 export function ChangeRow({ margin, details }: ChangeView) {
   const styles = useStyles();
   const { scale, isCompact } = useTextLayout();
+  const [firstDetail, ...otherDetails] = details;
   const spokenText = [margin.label, ...details]
     .join(', ')
     .replace('Plat ', 'platform ')
@@ -20,14 +21,21 @@ export function ChangeRow({ margin, details }: ChangeView) {
           <View style={styles.dot} />
         </View>
       )}
-      <Row fill wrap style={styles.text}>
-        <Pill {...margin} />
-        {details.map((detail, index) => (
-          <Text key={index} variant="caption" color="textCaption" shrink>
-            {detail}
+      <Column fill gap="xxs">
+        <Row wrap style={styles.marginLine}>
+          <Pill {...margin} />
+          {firstDetail && (
+            <Text variant="caption" color="textCaption" shrink>
+              {firstDetail}
+            </Text>
+          )}
+        </Row>
+        {otherDetails.length > 0 && (
+          <Text variant="caption" color="textCaption">
+            {otherDetails.join(' · ')}
           </Text>
-        ))}
-      </Row>
+        )}
+      </Column>
     </Row>
   );
 }
@@ -35,5 +43,5 @@ export function ChangeRow({ margin, details }: ChangeView) {
 const useStyles = createThemedStyles((colors) => ({
   dots: { alignItems: 'center', gap: spacing.xs, paddingRight: spacing.lg },
   dot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
-  text: { rowGap: spacing.xxs },
+  marginLine: { rowGap: spacing.xxs },
 }));

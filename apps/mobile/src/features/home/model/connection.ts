@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '@rightaway/shared';
-import { isBoardable, type Ride } from '@/features/trains';
+import type { Ride } from '@/features/trains';
 
 export const MIN_MARGIN_MINUTES = -5;
 export const GREEN_MARGIN_MINUTES = 5;
@@ -39,21 +39,4 @@ export function getConnection(inbound: Ride, onward: Ride): Connection {
   if (minutes === null) return { level: 'unknown', minutes };
   if (minutes < 0) return { level: 'red', minutes };
   return { level: minutes < GREEN_MARGIN_MINUTES ? 'amber' : 'green', minutes };
-}
-
-/** Returns the ride in `candidates` that arrives first for a passenger who misses `onward`. */
-export function findFallback(
-  inbound: Ride,
-  onward: Ride,
-  candidates: readonly Ride[],
-): Ride | undefined {
-  return candidates
-    .filter(
-      (ride) =>
-        ride.departMs > onward.departMs &&
-        ride.departAt !== null &&
-        isBoardable(ride) &&
-        canConnect(inbound, ride, 0),
-    )
-    .sort((a, b) => getArrivalMs(a) - getArrivalMs(b))[0];
 }

@@ -1,11 +1,5 @@
 import { isBoardable, type Ride } from '@/features/trains';
-import {
-  canConnect,
-  findFallback,
-  getArrivalMs,
-  getConnection,
-  type Connection,
-} from './connection';
+import { canConnect, getArrivalMs, getConnection, type Connection } from './connection';
 import { groupByService } from './groupRides';
 import type { LegData } from './legData';
 import { compareOptions, createOption, mapChanges, type ItineraryOption } from './option';
@@ -64,6 +58,19 @@ export function buildDirectEntries(leg: LegData, showsEarlier: boolean): EntryGr
   const currentIds = new Set(current.map(({ id }) => id));
   const departedRides = leg.departedRides.filter((ride) => !currentIds.has(ride.serviceId));
   return { current, earlier: mergeRows(departedRides, undefined).reverse() };
+}
+
+/** Returns the ride in `candidates` that arrives first for a passenger who misses `onward`. */
+function findFallback(inbound: Ride, onward: Ride, candidates: readonly Ride[]): Ride | undefined {
+  return candidates
+    .filter(
+      (ride) =>
+        ride.departMs > onward.departMs &&
+        ride.departAt !== null &&
+        isBoardable(ride) &&
+        canConnect(inbound, ride, 0),
+    )
+    .sort((a, b) => getArrivalMs(a) - getArrivalMs(b))[0];
 }
 
 /** Adds the tracked option while it is still possible, even if pruning or the limit omits it. */

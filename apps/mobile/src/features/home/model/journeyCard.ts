@@ -57,7 +57,11 @@ function describeCountdown(
       tone: 'brand',
     };
   }
-  return { label: minutes > 0 ? `Leaves in ${formatDuration(minutes)}` : 'Due now', tone: 'brand' };
+  const verb = ride.etdFrom === 'No report' ? 'Due' : 'Leaves';
+  return {
+    label: minutes > 0 ? `${verb} in ${formatDuration(minutes)}` : 'Due now',
+    tone: 'brand',
+  };
 }
 
 function getEarlierState({ journey, boards, showsEarlier }: CardInput): EarlierState {

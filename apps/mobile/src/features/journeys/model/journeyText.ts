@@ -12,6 +12,9 @@ export const weekdays = [
   { day: 0, name: 'Sunday' },
 ];
 
+/** A longer route line would push the next train down the card. */
+const MAX_NAMED_STATIONS = 5;
+
 const dayRangeLabels: Partial<Record<string, string>> = {
   'Mon, Tue, Wed, Thu, Fri': 'Mon–Fri',
   'Mon, Tue, Wed, Thu, Fri, Sat': 'Mon–Sat',
@@ -32,10 +35,19 @@ export function formatAlternatives(crsCodes: readonly string[], stations: Statio
 }
 
 export function formatRoute(legs: readonly LegStations[], stations: StationMap): string {
-  const origin = formatAlternatives(legs[0]?.sourceCrs ?? [], stations);
-  const destinations = legs.map((leg) => formatAlternatives(leg.destCrs, stations));
-  if (destinations[0] === '') return `All trains from ${origin}`;
-  return [origin, ...destinations.map((names) => names || 'any train')].join(' → ');
+  const sourceCrs = legs[0]?.sourceCrs ?? [];
+  if (legs[0]?.destCrs.length === 0)
+    return `All trains from ${formatAlternatives(sourceCrs, stations)}`;
+
+  const waypoints = [sourceCrs, ...legs.map((leg) => leg.destCrs)];
+  const isAbbreviated = waypoints.flat().length > MAX_NAMED_STATIONS;
+  return waypoints
+    .map((crsCodes) => {
+      if (crsCodes.length === 0) return 'any train';
+      if (!isAbbreviated || crsCodes.length === 1) return formatAlternatives(crsCodes, stations);
+      return `${formatAlternatives(crsCodes.slice(0, 1), stations)} +${crsCodes.length - 1}`;
+    })
+    .join(' → ');
 }
 
 export function formatWindow({ days, start }: WindowTimes): string {
