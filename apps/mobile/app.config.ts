@@ -23,8 +23,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#0F8479',
     },
-    // Expo's project template requests these permissions, and the app uses none of them.
+    // Expo's project template and modules request these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -5,7 +5,6 @@ import { API_HOST } from './build';
 export async function createDriver({ page, clock, standIn, api }) {
   const requestPaths = [];
   let handleRoute = null;
-  // Routing also turns off the browser's HTTP cache, which would ignore the test's clock.
   await page.route(`http://${API_HOST}/**`, (route) => {
     requestPaths.push(new URL(route.request().url()).pathname);
     return handleRoute ? handleRoute(route) : route.continue();

@@ -72,6 +72,12 @@ test('two trains that share two stations connect at the safer one', () => {
   expect(card.current).toMatchObject([{ changes: [{ minutes: 13, onward: { fromCrs: 'DID' } }] }]);
 });
 
+test('a train whose arrival was not loaded does not displace one that is known to be sooner', () => {
+  const unloaded = buildSummary('unloaded', 'RDG 08:45', null, { toCrs: 'OXF' });
+  const card = buildCard(TWO_LEGS, [first, buildOnward('08:30'), unloaded]);
+  expect(listIds(card.current)).toEqual(['first 08:30', 'first unloaded']);
+});
+
 test('the countdown skips a red option', () => {
   const fast = buildSummary('fast', 'TWY 08:07', 'RDG 08:12');
   expect(buildCard(TWO_LEGS, [first, fast, buildOnward('08:18')]).countdown.label).toBe(

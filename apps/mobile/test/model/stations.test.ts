@@ -17,6 +17,7 @@ test.each([
   ['elephant and castle', 'EPH'],
   [' READING ', 'RDG'],
   ['reading station', 'RDG'],
+  ['Rhoose Cardiff International Airport', 'RIA'],
   ['man picc', 'MAN'],
   ['liverpool st', 'LST'],
   ['clapham jn', 'CLJ'],

@@ -7,7 +7,7 @@ import { listRunningRides, type Entry } from './entries';
 import { groupByService } from './groupRides';
 import type { LegData } from './legData';
 import type { Note } from './note';
-import { lacksEstimate, MAX_OPTIONS } from './optionSearch';
+import { MAX_OPTIONS } from './optionSearch';
 import { keepReachable } from './reachability';
 
 const MAX_NAMED_TRAINS = 3;
@@ -112,9 +112,9 @@ export function describeDisruption(
   const relevantRides = listRelevantRides(legs, entries);
   const cancelled = relevantRides.flat().filter((ride) => ride.status === 'cancelled');
   const running = relevantRides.map((rides) => rides.filter((ride) => ride.status !== 'cancelled'));
-  const delayed = running.flatMap((rides, index) =>
-    rides.filter((ride) => lacksEstimate(ride, index === legs.length - 1)),
-  );
+  const delayed = running
+    .flat()
+    .filter((ride) => ride.etdFrom === 'Delayed' || ride.etaTo === 'Delayed');
   const unused = (running[0] ?? []).filter(
     (ride) => !entries.some(({ rides }) => rides[0]?.serviceId === ride.serviceId),
   );

@@ -99,9 +99,10 @@ function searchOptions(
   return ranked;
 }
 
-/** True when `ride` is "Delayed" at a station where its time decides a margin or the start. */
-export function lacksEstimate(ride: Ride, isLastLeg: boolean): boolean {
-  return ride.departAt === null || (!isLastLeg && ride.arriveAt === null);
+/** True when `ride` has no time at a station where that time decides a margin or the order. */
+function lacksEstimate(ride: Ride, isLastLeg: boolean): boolean {
+  const lacksScheduledArrival = ride.toCrs !== null && ride.arriveMs === null;
+  return ride.departAt === null || (isLastLeg ? lacksScheduledArrival : ride.arriveAt === null);
 }
 
 /** Gives each train without an estimate one option, by its scheduled times. */

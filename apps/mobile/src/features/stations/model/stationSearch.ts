@@ -72,7 +72,9 @@ export function searchStations(index: IndexEntry[], input: string): Station[] {
   if (matches.length > 0) return matches.map((entry) => entry.station);
 
   // Fuzzy matching finds "padington" and "kingscross", but is too noisy beside direct matches.
-  return matchSorter(index, query, { keys: ['name'] })
-    .slice(0, MAX_FUZZY_RESULTS)
-    .map((entry) => entry.station);
+  const fuzzyMatches = matchSorter(index, query, { keys: ['name'] }).slice(0, MAX_FUZZY_RESULTS);
+  if (fuzzyMatches.length > 0) return fuzzyMatches.map((entry) => entry.station);
+
+  // The query may end in words that the name lacks, as in "gatwick airport south terminal".
+  return searchStations(index, queryWords.slice(0, -1).join(' '));
 }
