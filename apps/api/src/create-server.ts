@@ -4,6 +4,7 @@ import type { FastifyServerOptions } from 'fastify';
 import { AppModule } from './app.module';
 import type { Clock } from './common/clock';
 import { ErrorFilter, MAX_BODY_BYTES, sendError, toClientError } from './common/error-filter';
+import { addGracefulShutdown } from './common/graceful-shutdown';
 import { createLogger } from './common/logger';
 import { registerMiddleware } from './common/middleware';
 import type { Settings } from './common/settings';
@@ -51,10 +52,6 @@ export async function createServer({
     logger.info({ url: fastify.listeningOrigin }, 'Server listening');
     done();
   });
-  // Otherwise a connection whose request finishes during shutdown delays it until it idles out.
-  fastify.addHook('preClose', (done) => {
-    fastify.server.keepAliveTimeout = 1;
-    done();
-  });
+  addGracefulShutdown(fastify);
   return app;
 }

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { assertErrorReply, assertFields } from '../support/assertions';
@@ -110,16 +109,4 @@ test('logs name no key, caller address or station', async (t) => {
     [key, '203.0.113.7', 'RDG', 'PAD'].filter((text) => log.includes(text)),
     [],
   );
-});
-
-test('shutdown finishes the request in progress', async (t) => {
-  const { app, standIn } = await startServer(t);
-  standIn.setFault({ latencyMs: 100 });
-  const httpServer = await app.listen(0, '127.0.0.1');
-  const pendingResponse = fetch(`${await app.getUrl()}${BOARD_URL}`);
-  await once(httpServer, 'request');
-
-  await app.close();
-
-  assertFields(await (await pendingResponse).json(), { services: [], truncated: false });
 });

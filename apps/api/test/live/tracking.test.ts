@@ -70,8 +70,7 @@ test('one-way stops lack the arrival or the departure', async (t) => {
 });
 
 test('a train cut short ends at its last running stop', async (t) => {
-  const options = { cancelledStops: ['SLO', 'PAD'], reason: 'a fallen tree' };
-  const { getService } = await startWithTrain(t, options);
+  const { getService } = await startWithTrain(t, { cancelledStops: ['SLO', 'PAD'] });
 
   const service = await getService('a');
 
@@ -84,9 +83,23 @@ test('a train cut short ends at its last running stop', async (t) => {
   assertFields(service, {
     destinationName: 'Reading',
     finalArrival: '2027-01-12T08:10:00+00:00',
-    reason: 'This train is cancelled because of a fallen tree',
   });
 });
+
+for (const [description, options, query, expectedOpening] of [
+  ['a late train', { delayMinutes: 7 }, '', 'This train is running late'],
+  ['a cancelled train', { cancelled: true }, '', 'This train is cancelled'],
+  ['a skipped destination', { cancelledStops: ['SLO'] }, 'to=SLO', 'This train is cancelled'],
+  ['another skipped stop', { cancelledStops: ['SLO'] }, 'to=PAD', 'Some stops are cancelled'],
+]) {
+  test(`the reason for ${description} begins "${expectedOpening}"`, async (t) => {
+    const { getService } = await startWithTrain(t, { ...options, reason: 'a fallen tree' });
+
+    const { reason } = await getService('a', query);
+
+    assert.equal(reason, `${expectedOpening} because of a fallen tree`);
+  });
+}
 
 for (const [description, options, time, expectedState] of [
   ['30 minutes after its final arrival', {}, '09:15', 'tracking'],

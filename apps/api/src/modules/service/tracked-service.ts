@@ -1,7 +1,7 @@
 import { getClockTime, type CallingPoint, type TrackedService } from '@rightaway/shared';
 import { formatLondonDateTime } from '../../common/london-time';
 import type { ReasonTexts, Service, Stop } from '../../provider/model';
-import { hasOccurred, isLate } from '../../provider/stop-event';
+import { hasOccurred } from '../../provider/stop-event';
 import { toCallTime } from './call-time';
 import {
   getFinalArrival,
@@ -10,7 +10,7 @@ import {
   listPassengerStops,
   type PassengerStop,
 } from './progress';
-import { findCancelReason, findDelayReason } from './reason';
+import { findTrackingReason } from './reason';
 import { describePortion, findDestination, findFinalJoin, type Ride } from './ride';
 
 interface TrackingContext {
@@ -64,15 +64,6 @@ function getCurrentCarriages(stops: Stop[]): number | null {
   return (knownStops.find(({ isPassed }) => !isPassed) ?? knownStops.at(-1))?.carriages ?? null;
 }
 
-function findReason(service: Service, stops: Stop[], texts: ReasonTexts): string | null {
-  const cancelledStops = stops.filter(({ isCancelled }) => isCancelled);
-  const lateStops = stops.filter(({ arrival, departure }) => isLate(arrival) || isLate(departure));
-  return (
-    (cancelledStops.length > 0 ? findCancelReason([...cancelledStops, service], texts) : null) ??
-    (lateStops.length > 0 ? findDelayReason([...lateStops, service], texts) : null)
-  );
-}
-
 export function toTrackedService(
   service: Service,
   { ride, toCrs, reasonTexts, now }: TrackingContext,
@@ -90,7 +81,7 @@ export function toTrackedService(
     operator: service.operatorName,
     carriages: getCurrentCarriages(stops),
     mode: service.mode,
-    reason: findReason(service, stops, reasonTexts),
+    reason: findTrackingReason({ ...service, stops }, destination, reasonTexts),
     portion: describePortion(ride, destination),
     callingPoints: listCallingPoints(stops),
     finalArrival: finalArrival === null || mayContinue ? null : formatLondonDateTime(finalArrival),
