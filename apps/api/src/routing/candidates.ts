@@ -1,66 +1,21 @@
 import { getItem } from './collections';
-import { findDepartureRow } from './departure-index';
-import { traceLegs } from './legs';
+import { traceLegs, type Waypoint } from './legs';
 import type { Journey } from './model';
-import type { Network } from './network';
+import { listOriginDepartures } from './origin-departures';
 import { MINUTES_PER_PENALTY_STEP } from './penalty';
-import { RangeSearch, type Arrival, type SearchContext } from './range-search';
+import { RangeSearch, type SearchContext } from './range-search';
 
 export const MAX_JOURNEY_COUNT = 5;
 
 const WIDENING_MINUTES = 60;
 
-interface Candidate extends Arrival {
+/** The first range searched is at least this long, and holds more than this many departures. */
+const FIRST_RANGE_MINUTES = 90;
+const FIRST_RANGE_DEPARTURE_COUNT = 10;
+
+interface Candidate {
+  arrival: Waypoint;
   departure: number;
-}
-
-/** Returns the times from `start` to `end` inclusive at which trips leave `station`. */
-function listTripDepartures(network: Network, station: number, start: number, end: number) {
-  const index = network.departureIndex;
-  return getItem(network.stops, station).changes.map(({ stop }) =>
-    index.times.subarray(
-      findDepartureRow(index, stop, start),
-      findDepartureRow(index, stop, end + 1),
-    ),
-  );
-}
-
-/** Returns, in order, each time from `start` to `end` that is the last chance to catch something. */
-function listDepartures(context: SearchContext, start: number, end: number): number[] {
-  const { network, origin, destination } = context;
-  const flags = new Uint8Array(end - start + 1);
-  const flagTripDepartures = (
-    station: number,
-    first: number,
-    last: number,
-    leadMinutes: number,
-  ) => {
-    for (const times of listTripDepartures(
-      network,
-      station,
-      first + leadMinutes,
-      last + leadMinutes,
-    )) {
-      for (const time of times) flags[time - leadMinutes - start] = 1;
-    }
-  };
-
-  flagTripDepartures(origin, start, end, 0);
-  for (const link of getItem(network.linksByStation, origin)) {
-    for (const window of link.windows) {
-      const first = Math.max(window.start, start);
-      const last = Math.min(window.end, end);
-      if (first > last) continue;
-      flags.fill(1, (link.to === destination ? first : last) - start, last - start + 1);
-      flagTripDepartures(link.to, first, last, window.minutes + link.boardingMinutes);
-    }
-  }
-
-  const departures: number[] = [];
-  flags.forEach((flag, index) => {
-    if (flag) departures.push(start + index);
-  });
-  return departures;
 }
 
 /** Returns the candidates that leave at `departures`, none of which is after `end`, in order. */
@@ -71,7 +26,7 @@ function searchRange(context: SearchContext, departures: readonly number[], end:
   const candidates = departures
     .toReversed()
     .flatMap((departure) =>
-      search.findArrivals(departure).map((arrival) => ({ ...arrival, departure })),
+      search.findArrivals(departure).map((arrival) => ({ arrival, departure })),
     )
     .reverse();
   return { candidates, hasLaterJourney };
@@ -79,8 +34,10 @@ function searchRange(context: SearchContext, departures: readonly number[], end:
 
 /** A journey that is one link can start at any minute, so only its first departure is kept. */
 function dropRepeatedLinks(candidates: readonly Candidate[]): Candidate[] {
-  const firstLinkOnly = candidates.find(({ waypoint }) => !waypoint.ride);
-  return candidates.filter((candidate) => candidate.waypoint.ride ?? candidate === firstLinkOnly);
+  const firstLinkOnly = candidates.find(({ arrival }) => !arrival.ride);
+  return candidates.filter(
+    (candidate) => candidate.arrival.ride !== null || candidate === firstLinkOnly,
+  );
 }
 
 /** Returns the first whole number of hours after `start`, at least one, that includes `time`. */
@@ -101,8 +58,8 @@ function estimateWindowEnd(candidates: readonly Candidate[], departures: readonl
   const first = candidates[0];
   if (!first) {
     return Math.max(
-      nextDeparture + 1.5 * WIDENING_MINUTES,
-      departures[2 * MAX_JOURNEY_COUNT] ?? Infinity,
+      nextDeparture + FIRST_RANGE_MINUTES,
+      departures[FIRST_RANGE_DEPARTURE_COUNT] ?? Infinity,
     );
   }
   const minutesPerCandidate = (nextDeparture - first.departure) / candidates.length;
@@ -114,7 +71,7 @@ function estimateWindowEnd(candidates: readonly Candidate[], departures: readonl
  * They leave from `start` to `end`, within an hour of the first or as many hours as give five.
  */
 export function findCandidates(context: SearchContext, start: number, end: number): Journey[] {
-  let departures = listDepartures(context, start, end);
+  let departures = listOriginDepartures(context, start, end);
   let candidates: Candidate[] = [];
   let windowEnd = end;
   while (departures.length > 0) {
@@ -134,10 +91,10 @@ export function findCandidates(context: SearchContext, start: number, end: numbe
   }
   return candidates
     .filter(({ departure }) => departure <= windowEnd)
-    .map(({ departure, penalty, waypoint }) => ({
+    .map(({ departure, arrival }) => ({
       departure,
-      arrival: waypoint.time,
-      penaltyMinutes: penalty * MINUTES_PER_PENALTY_STEP,
-      legs: traceLegs(context.network, waypoint),
+      arrival: arrival.time,
+      penaltyMinutes: arrival.penalty * MINUTES_PER_PENALTY_STEP,
+      legs: traceLegs(context.network, arrival),
     }));
 }

@@ -1,27 +1,38 @@
-import { getItem } from './collections';
 import { UNREACHABLE } from './model';
+import { MAX_PENALTY } from './penalty';
 
 /** The earliest known time at each stop, with at most each penalty. */
 export class Labels {
-  /** One row per penalty. Rows past the last one equal it, and are made on first use. */
-  private readonly rows: Int16Array[];
+  /** One row of `stopCount` times per penalty. Rows past `lastRow` equal it, and are unset. */
+  private readonly times: Int16Array;
+  private lastRow = 0;
 
-  constructor(stopCount: number) {
-    this.rows = [new Int16Array(stopCount).fill(UNREACHABLE)];
+  constructor(private readonly stopCount: number) {
+    this.times = new Int16Array((MAX_PENALTY + 1) * stopCount);
   }
 
-  getRow(penalty: number): Int16Array {
-    const { rows } = this;
-    while (rows.length <= penalty) rows.push(getItem(rows, rows.length - 1).slice());
-    return getItem(rows, penalty);
+  clear(): void {
+    this.times.fill(UNREACHABLE, 0, this.stopCount);
+    this.lastRow = 0;
   }
 
-  /** Lowers the time at `stop` in the row of `penalty`, which must exist, and in higher rows. */
-  lowerTime(penalty: number, stop: number, time: number): void {
-    for (let index = penalty; index < this.rows.length; index++) {
-      const row = this.rows[index];
-      if (!row || (row[stop] ?? 0) <= time) return;
-      row[stop] = time;
+  getTime(stop: number, penalty: number): number {
+    return this.times[Math.min(penalty, this.lastRow) * this.stopCount + stop] ?? 0;
+  }
+
+  /** Lowers the time at `stop` for `penalty` and all higher ones. Returns the time it replaces. */
+  lowerTime(stop: number, time: number, penalty: number): number {
+    const { times, stopCount } = this;
+    for (; this.lastRow < penalty; this.lastRow++) {
+      const rowStart = this.lastRow * stopCount;
+      times.copyWithin(rowStart + stopCount, rowStart, rowStart + stopCount);
     }
+    const previousTime = this.getTime(stop, penalty);
+    const lastIndex = this.lastRow * stopCount + stop;
+    for (let index = penalty * stopCount + stop; index <= lastIndex; index += stopCount) {
+      if ((times[index] ?? 0) <= time) break;
+      times[index] = time;
+    }
+    return previousTime;
   }
 }

@@ -7,18 +7,22 @@ import type { Network } from './network';
 export interface Waypoint {
   stop: number;
   time: number;
+  penalty: number;
   /** The last ride before this point, and the link taken after that ride. */
   ride: Ride | null;
-  linkUse: { link: NetworkLink; arrival: number } | null;
+  link: NetworkLink | null;
 }
 
 export interface Ride {
   start: Waypoint;
   boardingCall: number;
   alightingCall: number;
+  /** Where and when the ride ends. */
+  stop: number;
+  time: number;
 }
 
-function createRideLeg({ stops, trips, calls, tripByCall }: Network, ride: Ride): Leg {
+function createRideLeg({ stops, calls, tripEnds }: Network, ride: Ride): Leg {
   const getCall = (call: number) => ({
     station: getItem(stops, calls.stops[call] ?? 0).station,
     arrival: calls.arrivals[call] ?? NO_TIME,
@@ -27,7 +31,7 @@ function createRideLeg({ stops, trips, calls, tripByCall }: Network, ride: Ride)
   const { boardingCall, alightingCall } = ride;
   const { station: from, departure } = getCall(boardingCall);
   const { station: to, arrival } = getCall(alightingCall);
-  const { mode, operator } = getItem(trips, tripByCall[boardingCall] ?? 0);
+  const { mode, operator } = tripEnds.getCarrier(alightingCall);
   const intermediateCalls = Array.from({ length: alightingCall - boardingCall - 1 }, (_, index) =>
     getCall(boardingCall + 1 + index),
   );
@@ -40,9 +44,14 @@ function createLinkLeg(link: NetworkLink, arrival: number): Leg {
   return { mode, from, to, departure, arrival, operator: null, intermediateCalls: [] };
 }
 
-/** Returns the legs that lead from the origin to `waypoint`. */
-export function traceLegs(network: Network, { ride, linkUse }: Waypoint): Leg[] {
-  const legs = ride ? [...traceLegs(network, ride.start), createRideLeg(network, ride)] : [];
-  if (linkUse) legs.push(createLinkLeg(linkUse.link, linkUse.arrival));
-  return legs;
+function traceRide(network: Network, ride: Ride): Leg[] {
+  const { start } = ride;
+  const linkArrival = start.time - (start.link?.boardingMinutes ?? 0);
+  return [...traceLegs(network, { ...start, time: linkArrival }), createRideLeg(network, ride)];
+}
+
+/** Returns the legs from the origin to a waypoint, whose link, if any, ends at its `time`. */
+export function traceLegs(network: Network, { ride, link, time }: Waypoint): Leg[] {
+  const legs = ride ? traceRide(network, ride) : [];
+  return link ? [...legs, createLinkLeg(link, time)] : legs;
 }

@@ -32,14 +32,20 @@ function getMinHopMinutes(route: Route, position: number, { arrivals, departures
   return minMinutes;
 }
 
-/** One node per stop. Nobody ever waits in this graph. */
-function createMinutesGraph({ stops, routes, calls, links }: Topology): Graph {
-  const graph = new GraphBuilder(stops.length);
+/** Starts a graph whose first nodes are the stops. The stops of a station get equal bounds. */
+function createStopGraph(stops: readonly Stop[], nodeCount: number): GraphBuilder {
+  const graph = new GraphBuilder(nodeCount);
   stops.forEach(({ station }, stop) => {
     if (stop === station) return;
     graph.addEdge(stop, station, 0);
     graph.addEdge(station, stop, 0);
   });
+  return graph;
+}
+
+/** One node per stop. Nobody ever waits in this graph. */
+function createMinutesGraph({ stops, routes, calls, links }: Topology): Graph {
+  const graph = createStopGraph(stops, stops.length);
   for (const route of routes) {
     const { firstCall, lastCall } = getItem(route, 0);
     for (let call = firstCall + 1; call <= lastCall; call++) {
@@ -74,7 +80,7 @@ function findMaximalStopSets({ stops, routes, calls }: Topology): Set<number>[] 
 /** One node for boarding at each stop, then one for alighting at each station, then the routes. */
 function createPenaltyGraph(topology: Topology): Graph {
   const { stops, links } = topology;
-  const graph = new GraphBuilder(2 * stops.length);
+  const graph = createStopGraph(stops, 2 * stops.length);
   stops.forEach(({ station, changePenalty }, stop) => {
     graph.addEdge(stops.length + station, stop, changePenalty);
   });
@@ -86,9 +92,7 @@ function createPenaltyGraph(topology: Topology): Graph {
     }
   }
   for (const { from, to, middleLegPenalty } of links) {
-    for (const { stop } of getItem(stops, to).changes) {
-      graph.addEdge(stops.length + from, stop, middleLegPenalty);
-    }
+    graph.addEdge(stops.length + from, to, middleLegPenalty);
   }
   return graph.build();
 }

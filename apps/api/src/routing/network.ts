@@ -1,22 +1,26 @@
 import { getItem } from './collections';
 import { indexDepartures, type DepartureIndex } from './departure-index';
+import { Labels } from './labels';
 import { createNetworkLink, type NetworkLink } from './links';
 import { createLowerBoundFinder, type LowerBounds } from './lower-bounds';
 import { mirrorInput } from './mirror';
-import type { NetworkInput, Trip } from './model';
+import type { NetworkInput } from './model';
 import { groupIntoRoutes, type StopCalls } from './routes';
 import { createStops, type Stop } from './stops';
+import { TripEnds } from './trip-ends';
 
 /** A `NetworkInput`, indexed for searches in one direction of time. */
 export interface Network {
   isMirrored: boolean;
   stops: readonly Stop[];
-  trips: readonly Trip[];
   calls: StopCalls;
-  tripByCall: Int32Array;
+  tripEnds: TripEnds;
   departureIndex: DepartureIndex;
   linksByStation: readonly (readonly NetworkLink[])[];
   findLowerBounds: (destination: number) => LowerBounds;
+  /** Buffers that each search clears and reuses. */
+  boardingLabels: Labels;
+  alightingLabels: Labels;
 }
 
 export function createNetwork(
@@ -29,12 +33,6 @@ export function createNetwork(
   const calls = { stops: callStops, arrivals, departures };
   const routes = groupIntoRoutes(input.trips, calls);
 
-  // The extra row belongs to no trip, and ends a scan of the last one.
-  const tripByCall = new Int32Array(callStops.length + 1).fill(-1);
-  input.trips.forEach(({ firstCall, lastCall }, trip) => {
-    tripByCall.fill(trip, firstCall, lastCall + 1);
-  });
-
   const links = input.links.map((link) =>
     createNetworkLink(link, input.stations, { isMirrored: arriveBy }),
   );
@@ -44,11 +42,12 @@ export function createNetwork(
   return {
     isMirrored: arriveBy,
     stops,
-    trips: input.trips,
     calls,
-    tripByCall,
+    tripEnds: new TripEnds(input.trips, callStops.length),
     departureIndex: indexDepartures(routes, calls, stops.length),
     linksByStation,
     findLowerBounds: createLowerBoundFinder({ stops, routes, calls, links }),
+    boardingLabels: new Labels(stops.length),
+    alightingLabels: new Labels(stops.length),
   };
 }

@@ -1,6 +1,6 @@
 import type { Interchange, Journey, Mode } from './model';
 
-/** The search counts penalties in steps of this many minutes, and runs one round per step. */
+/** The search counts penalties in steps of this many minutes. */
 export const MINUTES_PER_PENALTY_STEP = 5;
 
 /** Twenty changes at minor stations: ten trains, with a link before, between and after them. */

@@ -67,7 +67,6 @@ export class CallReader {
   private readonly workingArrivals = new Int16List();
   private readonly workingDepartures = new Int16List();
   private lastWorkingTime = 0;
-  private lastPublicTime = NO_TIME;
 
   get rowCount(): number {
     return this.locations.length;
@@ -86,7 +85,6 @@ export class CallReader {
   /** Reads an LO record, and returns its working departure. */
   readOrigin(line: string): number {
     this.lastWorkingTime = readTime(line, ORIGIN_LAYOUT.workingDeparture);
-    this.lastPublicTime = NO_TIME;
     this.readCall(line, ORIGIN_LAYOUT);
     return this.lastWorkingTime;
   }
@@ -127,7 +125,6 @@ export class CallReader {
     this.departures.push(departure);
     this.workingArrivals.push(workingArrival);
     this.workingDepartures.push(workingDeparture);
-    this.lastPublicTime = Math.max(this.lastPublicTime, arrival, departure);
   }
 
   private readWorkingTime(line: string, column: number): number {
@@ -148,7 +145,6 @@ export class CallReader {
     const dayOffset = Math.round((workingTime - clockTime) / MINUTES_PER_DAY);
     const time = clockTime + dayOffset * MINUTES_PER_DAY;
     const isAbsent = clockTime === 0 && Math.abs(time - workingTime) > MIDNIGHT_TOLERANCE_MINUTES;
-    // A time before the previous call's is wrong, so it is not offered.
-    return isAbsent || time < this.lastPublicTime ? NO_TIME : time;
+    return isAbsent ? NO_TIME : time;
   }
 }

@@ -1,9 +1,11 @@
+import { PassThrough } from 'node:stream';
 import { crc32 } from 'node:zlib';
 import type { Entry, ZipFile } from 'yauzl';
 import { describeError, FeedError } from './feed-error';
 
 const MAX_MEMBER_BYTES = 2_000_000_000;
 const MAX_LINE_LENGTH = 1000;
+const READ_AHEAD_BYTES = 64 * 1024;
 
 type MemberType = 'MCA' | 'CFA' | 'ZTR' | 'MSN' | 'ALF' | 'TSI' | 'DAT';
 
@@ -69,7 +71,10 @@ export class FeedMember {
     }
     let checksum = 0;
     try {
-      const chunks: AsyncIterable<Buffer> = await this.zip.openReadStreamPromise(this.entry);
+      const stream = await this.zip.openReadStreamPromise(this.entry);
+      // With room to read ahead, zlib's thread inflates one chunk while this one parses another.
+      const readAhead = new PassThrough({ highWaterMark: READ_AHEAD_BYTES });
+      const chunks: AsyncIterable<Buffer> = stream.compose<PassThrough>(readAhead);
       for await (const chunk of chunks) {
         checksum = crc32(chunk, checksum);
         yield chunk;

@@ -10,7 +10,7 @@ import { TimeSpan } from './time-span';
 import type { Timetable } from './timetable';
 
 /** A national network takes about 20 MB. */
-const MAX_CACHED_NETWORKS = 6;
+const MAX_CACHED_NETWORKS = 4;
 const MAX_CACHED_TIMES = 20_000;
 
 export interface PlanQuery {
@@ -26,7 +26,7 @@ export interface PlanQuery {
 export class Planner {
   private readonly stationByCrs: Map<string, number>;
   private readonly networks = new LRUCache<string, Network>({ max: MAX_CACHED_NETWORKS });
-  /** Formatting every call of an answer afresh would take longer than the search. */
+  /** An answer holds hundreds of times, and zone-aware formatting is slow. */
   private readonly formattedTimes = new LRUCache<number, string>({
     max: MAX_CACHED_TIMES,
     memoMethod: formatLondonDateTime,

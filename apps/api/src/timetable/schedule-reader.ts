@@ -8,6 +8,7 @@ import type { Association, Schedule } from './timetable';
 export const CHANGES_ONLY_MESSAGE = 'the feed holds changes only, and a full refresh is required';
 
 const RECORD_WIDTH = 80;
+const MAX_SCHEDULES_PER_UID = 5000;
 const FREIGHT_STATUSES = 'FT23';
 
 const modeByStatus: Record<string, Mode> = { B: 'bus', 5: 'bus', S: 'ferry', 4: 'ferry' };
@@ -96,12 +97,21 @@ export class ScheduleReader {
       startRow: this.callReader.rowCount,
       endRow: this.callReader.rowCount,
     };
-    getOrCreate(this.schedulesByUid, line.slice(3, 9), () => []).push(schedule);
-    this.scheduleCount++;
+    this.addSchedule(line.slice(3, 9), schedule);
     this.openSchedule = stpIndicator === 'C' ? null : schedule;
     this.hasOrigin = false;
     // Freight and empty stock get no calls, but still replace the schedules that they overlay.
     this.carriesPassengers = !FREIGHT_STATUSES.includes(status) && !category.startsWith('E');
+  }
+
+  private addSchedule(uid: string, schedule: Schedule): void {
+    const schedules = this.schedulesByUid.get(uid) ?? [];
+    if (schedules.length === MAX_SCHEDULES_PER_UID) {
+      throw new FeedError(`over ${MAX_SCHEDULES_PER_UID} schedules have the same UID`);
+    }
+    // Unlike push, concat reserves no spare capacity, which adds up over 250,000 UIDs.
+    this.schedulesByUid.set(uid, schedules.concat([schedule]));
+    this.scheduleCount++;
   }
 
   private readLocation(recordType: 'LO' | 'LI' | 'LT', line: string): void {

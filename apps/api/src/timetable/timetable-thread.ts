@@ -9,6 +9,9 @@ export type TimetableSummary = Pick<
   'date' | 'scheduleCount' | 'passengerStations' | 'unknownTiplocs'
 >;
 
+/** A national feed needs about a third of this. A low limit also makes V8 collect sooner. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 12 };
+
 function getWorkerUrl(): URL {
   const entryUrl = import.meta.resolve('./timetable-worker.js');
   if (entryUrl.endsWith('.js')) return new URL(entryUrl);
@@ -26,7 +29,7 @@ export class TimetableThread {
   private readonly exitController = new AbortController();
 
   constructor(source: string) {
-    this.worker = new Worker(getWorkerUrl(), { workerData: source });
+    this.worker = new Worker(getWorkerUrl(), { workerData: source, resourceLimits: HEAP_LIMITS });
     this.worker.once('exit', () => this.exitController.abort());
   }
 

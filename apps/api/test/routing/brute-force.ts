@@ -113,13 +113,15 @@ function createChangeFinder(input: NetworkInput, boardings: readonly Boarding[][
 function addBoardings(input: NetworkInput, boardings: Boarding[][], findEndings: EndingFinder) {
   const beatsEnding = (a: Ending, b: Ending) =>
     a.arrival <= b.arrival && a.penaltyMinutes <= b.penaltyMinutes;
-  const beatsBoarding = (a: Boarding, b: Boarding) => isNoWorse(a, b) && a.operator === b.operator;
   for (const { firstCall, lastCall, operator } of input.trips) {
     let endings: Ending[] = [];
     for (let call = lastCall; call >= firstCall; call--) {
       const station = input.calls.stations[call] ?? 0;
       const departure = input.calls.departures[call] ?? NO_TIME;
       const time = input.calls.arrivals[call] ?? NO_TIME;
+      const ignoresOperators = getItem(input.stations, station).operatorChanges.length === 0;
+      const beatsBoarding = (a: Boarding, b: Boarding) =>
+        (ignoresOperators || a.operator === b.operator) && isNoWorse(a, b);
       for (const { arrival, penaltyMinutes } of departure === NO_TIME ? [] : endings) {
         const boarding = { departure, arrival, penaltyMinutes, operator };
         boardings[station] = addUnbeaten(getItem(boardings, station), boarding, beatsBoarding);
@@ -167,8 +169,8 @@ export function createCandidateLister(input: NetworkInput, destination: number) 
       ...firstLinks.flatMap((link) => prependLink(input, link, boardings)),
     ];
     return [
-      ...linkOnly.map((outcome) => ({ ...outcome, isLinkOnly: true })),
-      ...withTrips.map((outcome) => ({ ...outcome, isLinkOnly: false })),
+      ...linkOnly.map((outcome) => ({ isLinkOnly: true, ...outcome })),
+      ...withTrips.map((outcome) => ({ isLinkOnly: false, ...toOutcome(outcome) })),
     ].reduce<Candidate[]>((unbeaten, item) => addUnbeaten(unbeaten, item, isNoWorse), []);
   };
 }
