@@ -3,7 +3,8 @@ import { traceLegs, type Waypoint } from './legs';
 import type { Journey } from './model';
 import { listOriginDepartures } from './origin-departures';
 import { MINUTES_PER_PENALTY_STEP } from './penalty';
-import { RangeSearch, type SearchContext } from './range-search';
+import { RangeSearch } from './range-search';
+import type { SearchContext } from './search-context';
 
 export const MAX_JOURNEY_COUNT = 5;
 
@@ -52,7 +53,7 @@ function getWindowEnd(candidates: readonly Candidate[]): number {
   return first && lastRequired ? widenToInclude(first.departure, lastRequired.departure) : Infinity;
 }
 
-/** Estimates the window's end. A poor estimate costs time, and never changes the result. */
+/** Estimates the window's end. It includes `departures[0]`, and affects only the search's speed. */
 function estimateWindowEnd(candidates: readonly Candidate[], departures: readonly number[]) {
   const nextDeparture = getItem(departures, 0);
   const first = candidates[0];
@@ -63,7 +64,8 @@ function estimateWindowEnd(candidates: readonly Candidate[], departures: readonl
     );
   }
   const minutesPerCandidate = (nextDeparture - first.departure) / candidates.length;
-  return widenToInclude(first.departure, first.departure + minutesPerCandidate * MAX_JOURNEY_COUNT);
+  const lastDeparture = first.departure + minutesPerCandidate * (MAX_JOURNEY_COUNT - 1);
+  return widenToInclude(first.departure, lastDeparture);
 }
 
 /**

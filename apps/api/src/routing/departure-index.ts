@@ -1,7 +1,8 @@
+import { getItem } from './collections';
 import { NO_TIME } from './model';
 import type { Route, StopCalls } from './routes';
 
-/** Every departure, sorted by stop and then by time. */
+/** Every call, sorted by stop and then by departure time, with `NO_TIME` first. */
 export interface DepartureIndex {
   /** The rows of stop `s` run from `offsets[s]` up to `offsets[s + 1]`. */
   offsets: Int32Array;
@@ -35,21 +36,15 @@ function sortCalls(calls: Int32Array, keys: Int16Array, minKey: number, keyCount
   return { sorted, offsets };
 }
 
-function listDepartingCalls(routes: readonly Route[], { departures }: StopCalls) {
-  const departingCalls = new Int32Array(departures.length);
+function listPreviousTimes(routes: readonly Route[], { departures }: StopCalls): Int16Array {
   const previousTimeByCall = new Int16Array(departures.length).fill(NO_TIME);
-  let count = 0;
   for (const route of routes) {
-    route.forEach(({ firstCall, lastCall }, tripIndex) => {
-      const nextTrip = route.at(tripIndex + 1);
-      for (let call = firstCall; call < lastCall; call++) {
-        const time = departures[call] ?? NO_TIME;
-        if (time !== NO_TIME) departingCalls[count++] = call;
-        if (nextTrip) previousTimeByCall[nextTrip.firstCall + call - firstCall] = time;
-      }
+    route.slice(1).forEach((trip, index) => {
+      const { firstCall, lastCall } = getItem(route, index);
+      previousTimeByCall.set(departures.subarray(firstCall, lastCall + 1), trip.firstCall);
     });
   }
-  return { departingCalls: departingCalls.subarray(0, count), previousTimeByCall };
+  return previousTimeByCall;
 }
 
 function gatherTimes(timeByCall: Int16Array, calls: Int32Array): Int16Array {
@@ -63,13 +58,14 @@ export function indexDepartures(
   calls: StopCalls,
   stopCount: number,
 ): DepartureIndex {
-  const { departingCalls, previousTimeByCall } = listDepartingCalls(routes, calls);
-  const byTime = sortCalls(departingCalls, calls.departures, NO_TIME, TIME_KEY_COUNT);
+  const allCalls = new Int32Array(calls.stops.length);
+  for (let call = 0; call < allCalls.length; call++) allCalls[call] = call;
+  const byTime = sortCalls(allCalls, calls.departures, NO_TIME, TIME_KEY_COUNT);
   const { sorted, offsets } = sortCalls(byTime.sorted, calls.stops, 0, stopCount);
   return {
     offsets,
     times: gatherTimes(calls.departures, sorted),
-    previousTimes: gatherTimes(previousTimeByCall, sorted),
+    previousTimes: gatherTimes(listPreviousTimes(routes, calls), sorted),
     calls: sorted,
   };
 }

@@ -36,7 +36,7 @@ export function createNetworkLink(
   };
 }
 
-/** Returns the earliest arrival over `link` from `readyTime`, waiting for a window if that helps. */
+/** Returns the earliest arrival over `link` from `readyTime`, waiting if that helps. */
 export function getLinkArrival({ windows }: NetworkLink, readyTime: number): number {
   let arrival = UNREACHABLE;
   for (const { start, end, minutes } of windows) {

@@ -5,11 +5,19 @@ import { NO_TIME } from './model';
 import type { Route, StopCalls } from './routes';
 import type { Stop } from './stops';
 
-/** By stop, the least that the rest of a journey costs a passenger who leaves there on a trip. */
+/** By stop, the least that the rest of a journey costs. */
 export interface LowerBounds {
   minutes: Int16Array;
-  penalties: Int16Array;
+  /** For a passenger who leaves the stop on a trip, and for one who alights there. */
+  boardingPenalties: Int16Array;
+  alightingPenalties: Int16Array;
 }
+
+/** Returns the bounds towards the station `destination`, which `lastLinks` lead to. */
+export type LowerBoundFinder = (
+  destination: number,
+  lastLinks: readonly NetworkLink[],
+) => LowerBounds;
 
 interface Topology {
   stops: readonly Stop[];
@@ -77,12 +85,13 @@ function findMaximalStopSets({ stops, routes, calls }: Topology): Set<number>[] 
   return stopSets;
 }
 
-/** One node for boarding at each stop, then one for alighting at each station, then the routes. */
+/** One node for boarding at each stop, then one for alighting at each stop, then the routes. */
 function createPenaltyGraph(topology: Topology): Graph {
   const { stops, links } = topology;
   const graph = createStopGraph(stops, 2 * stops.length);
   stops.forEach(({ station, changePenalty }, stop) => {
-    graph.addEdge(stops.length + station, stop, changePenalty);
+    if (stop === station) graph.addEdge(stops.length + stop, stop, changePenalty);
+    else graph.addEdge(stops.length + stop, stops.length + station, 0);
   });
   for (const stopSet of findMaximalStopSets(topology)) {
     const routeNode = graph.addNode();
@@ -97,29 +106,30 @@ function createPenaltyGraph(topology: Topology): Graph {
   return graph.build();
 }
 
-/** Returns a function that gives the lower bounds towards any destination station. */
-export function createLowerBoundFinder(topology: Topology): (destination: number) => LowerBounds {
+export function createLowerBoundFinder(topology: Topology): LowerBoundFinder {
   const minutesGraph = createMinutesGraph(topology);
   const penaltyGraph = createPenaltyGraph(topology);
-  const { stops, links } = topology;
+  const { stops } = topology;
 
-  return (destination) => {
-    const lastLinks = links.filter((link) => link.to === destination);
+  return (destination, lastLinks) => {
+    const minutes = findDistances(minutesGraph, [
+      { node: destination, distance: 0 },
+      ...lastLinks.map(({ from, alightingMinutes, minMinutes }) => ({
+        node: from,
+        distance: alightingMinutes + minMinutes,
+      })),
+    ]);
+    const penalties = findDistances(penaltyGraph, [
+      { node: stops.length + destination, distance: 0 },
+      ...lastLinks.map(({ from, lastLegPenalty }) => ({
+        node: stops.length + from,
+        distance: lastLegPenalty,
+      })),
+    ]);
     return {
-      minutes: findDistances(minutesGraph, [
-        { node: destination, distance: 0 },
-        ...lastLinks.map(({ from, alightingMinutes, minMinutes }) => ({
-          node: from,
-          distance: alightingMinutes + minMinutes,
-        })),
-      ]),
-      penalties: findDistances(penaltyGraph, [
-        { node: stops.length + destination, distance: 0 },
-        ...lastLinks.map(({ from, lastLegPenalty }) => ({
-          node: stops.length + from,
-          distance: lastLegPenalty,
-        })),
-      ]),
+      minutes,
+      boardingPenalties: penalties,
+      alightingPenalties: penalties.subarray(stops.length),
     };
   };
 }

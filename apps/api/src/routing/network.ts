@@ -2,7 +2,7 @@ import { getItem } from './collections';
 import { indexDepartures, type DepartureIndex } from './departure-index';
 import { Labels } from './labels';
 import { createNetworkLink, type NetworkLink } from './links';
-import { createLowerBoundFinder, type LowerBounds } from './lower-bounds';
+import { createLowerBoundFinder, type LowerBoundFinder } from './lower-bounds';
 import { mirrorInput } from './mirror';
 import type { NetworkInput } from './model';
 import { groupIntoRoutes, type StopCalls } from './routes';
@@ -16,8 +16,10 @@ export interface Network {
   calls: StopCalls;
   tripEnds: TripEnds;
   departureIndex: DepartureIndex;
-  linksByStation: readonly (readonly NetworkLink[])[];
-  findLowerBounds: (destination: number) => LowerBounds;
+  /** By station, the links that start there and those that end there. */
+  outgoingLinks: readonly (readonly NetworkLink[])[];
+  incomingLinks: readonly (readonly NetworkLink[])[];
+  findLowerBounds: LowerBoundFinder;
   /** Buffers that each search clears and reuses. */
   boardingLabels: Labels;
   alightingLabels: Labels;
@@ -36,8 +38,11 @@ export function createNetwork(
   const links = input.links.map((link) =>
     createNetworkLink(link, input.stations, { isMirrored: arriveBy }),
   );
-  const linksByStation = input.stations.map((): NetworkLink[] => []);
-  for (const link of links) getItem(linksByStation, link.from).push(link);
+  const groupLinks = (end: 'from' | 'to') => {
+    const linksByStation = input.stations.map((): NetworkLink[] => []);
+    for (const link of links) getItem(linksByStation, link[end]).push(link);
+    return linksByStation;
+  };
 
   return {
     isMirrored: arriveBy,
@@ -45,7 +50,8 @@ export function createNetwork(
     calls,
     tripEnds: new TripEnds(input.trips, callStops.length),
     departureIndex: indexDepartures(routes, calls, stops.length),
-    linksByStation,
+    outgoingLinks: groupLinks('from'),
+    incomingLinks: groupLinks('to'),
     findLowerBounds: createLowerBoundFinder({ stops, routes, calls, links }),
     boardingLabels: new Labels(stops.length),
     alightingLabels: new Labels(stops.length),

@@ -1,6 +1,6 @@
 import { getItem } from './collections';
 import { findDepartureRow } from './departure-index';
-import type { SearchContext } from './range-search';
+import type { SearchContext } from './search-context';
 
 /** Returns, in order, each time from `start` to `end` that is the last to catch a trip or link. */
 export function listOriginDepartures(context: SearchContext, start: number, end: number): number[] {
@@ -20,7 +20,7 @@ export function listOriginDepartures(context: SearchContext, start: number, end:
   };
 
   flagTrips(origin, start, end, 0);
-  for (const link of getItem(network.linksByStation, origin)) {
+  for (const link of getItem(network.outgoingLinks, origin)) {
     for (const window of link.windows) {
       const first = Math.max(window.start, start);
       const last = Math.min(window.end, end);

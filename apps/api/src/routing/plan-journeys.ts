@@ -3,6 +3,7 @@ import { mirrorJourney, mirrorTime } from './mirror';
 import type { Journey } from './model';
 import type { Network } from './network';
 import { getScore } from './penalty';
+import { createSearchContext } from './search-context';
 
 /** A journey leaves at most this long after a "departing" time, or arrives before an "arriving". */
 export const SEARCH_WINDOW_MINUTES = 24 * 60;
@@ -34,8 +35,12 @@ function selectJourneys(candidates: readonly Journey[]): Journey[] {
 function findJourneys(network: Network, query: Omit<Query, 'now'>, deadline: number): Journey[] {
   const { origin, destination, time } = query;
   const latestArrival = Math.min(deadline, time + HORIZON_MINUTES);
-  const lowerBounds = network.findLowerBounds(destination);
-  const context = { network, origin, destination, latestArrival, lowerBounds };
+  const context = createSearchContext(network, {
+    origin,
+    destination,
+    earliestDeparture: time,
+    latestArrival,
+  });
   return selectJourneys(findCandidates(context, time, time + SEARCH_WINDOW_MINUTES));
 }
 

@@ -6,7 +6,7 @@ import { LONDON_ZONE } from '../../common/london-time';
 /** A phone whose clock is this slow can still ask for "now". */
 const CLOCK_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 
-/** Returns the instants that `dateTime` can mean: two in October's repeated hour, with no offset. */
+/** Without an offset, a `dateTime` in October's repeated hour can mean either of two instants. */
 function listInterpretations(dateTime: string): DateTime[] {
   const parsed = DateTime.fromISO(dateTime, { zone: LONDON_ZONE });
   const hasOffset = /(Z|[+-]\d\d:\d\d)$/.test(dateTime);
