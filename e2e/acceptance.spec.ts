@@ -174,7 +174,7 @@ test('check 11: the twentieth launch unlocks the switch that hides all tips', as
   await app.getButton('Back').click();
   await app.getButton('Add a journey').click();
   await app.getButton('Add a From station to leg 1').click();
-  await expect(app.screen).toContainText('Find a station');
+  await expect(app.screen).toContainText('Main stations');
   await expect(tipsOnAllScreens).toHaveCount(0);
 });
 

@@ -45,6 +45,15 @@ test('a journey can be saved with only a keyboard', async ({ launchApp, page }) 
   await expect(app.screen).toContainText(/Spotlight.*From Reading/);
 });
 
+test('a recent station is offered first, before typing', async ({ launchApp }) => {
+  const app = await launchApp({ path: '/journey/new' });
+  await app.pickStation('Add a From station to leg 1', 'twyford');
+
+  await app.getButton('Add a To station to leg 1').click();
+
+  await expect(app.getButton(/, [A-Z]{3}$/).first()).toHaveAccessibleName('Twyford, TWY');
+});
+
 test('Save is blocked, with the reason, when two legs do not meet', async ({ launchApp }) => {
   const app = await launchApp({ path: '/journey/new?legs=TWY-RDG_DID-OXF' });
 

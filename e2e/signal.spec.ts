@@ -145,6 +145,26 @@ test('the tracked train survives a restart without a connection', async ({ launc
   await expect(app.screen.getByRole('status')).toContainText('Showing data from 08:00');
 });
 
+test('a late reply for one train does not replace another train’s Detail', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp(commute);
+  const heldRoutes = [];
+  await expect(app.entries).toHaveCount(3);
+  app.interceptApi((route) => heldRoutes.push(route));
+  await app.getButton(/^08:17 /).click();
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  app.interceptApi(null);
+  await app.openPage('Home');
+  await app.trackTrain('08:45');
+
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await page.waitForTimeout(500);
+
+  await expect(app.stops).toHaveText([/08:45/, /09:10/]);
+});
+
 test('Detail polls while Home is off screen, and Home does not', async ({ launchApp }) => {
   const app = await launchApp(commute);
   await app.trackTrain('08:45');

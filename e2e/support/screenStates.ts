@@ -107,6 +107,12 @@ async function loseSignal(app) {
   await app.advanceMinutes(4);
 }
 
+const trackDuringFault = (fault) => async (app) => {
+  app.standIn.setFault({ ...fault, product: 'service' });
+  await app.getButton(/^08:08 /).click();
+  await app.expectPage('Detail');
+};
+
 const searchStations = (query) => async (app) => {
   await app.getButton('Add a From station to leg 1').click();
   await app.screen.getByLabel('Station name or code').fill(query);
@@ -157,6 +163,16 @@ export const screenStates = {
     options: commute,
     runSteps: (app) => app.trackTrain('08:02'),
     text: 'Get off',
+  },
+  'detail-loading': {
+    options: commute,
+    runSteps: trackDuringFault({ hang: true }),
+    text: 'As last seen on Home',
+  },
+  'detail-error': {
+    options: commute,
+    runSteps: trackDuringFault({ status: 500 }),
+    text: 'Could not load the stops',
   },
   'detail-forty-stops': {
     options: { trains: [fortyStopTrain], journeys: [toWork] },
@@ -211,7 +227,7 @@ export const screenStates = {
   'stations-blank': {
     options: { path: '/journey/new' },
     runSteps: searchStations(''),
-    text: 'Find a station',
+    text: 'Main stations',
   },
   'stations-results': {
     options: { path: '/journey/new' },

@@ -29,6 +29,11 @@
       div:has(> nav) {
         overflow: clip !important;
       }
+      /* The pages and the highlight, so that a drag moves them without a repaint. */
+      div:has(+ nav),
+      [role='tablist'] > :first-child {
+        will-change: transform;
+      }
       :where(:focus-visible) {
         outline: 2px solid light-dark(#0f766e, #5eead4);
       }

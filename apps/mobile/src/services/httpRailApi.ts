@@ -12,6 +12,8 @@ import { setOffline } from './connectivity';
 import { RailApiError, type FailureKind, type RailApi } from './railApi';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** Thirty requests at once drop frames, and the server spaces its own calls this far apart. */
+const BOARD_SPACING_MS = 25;
 const NOT_MODIFIED = 304;
 
 const failureKindByStatus: Partial<Record<number, FailureKind>> = {
@@ -54,8 +56,18 @@ export function createHttpRailApi(baseURL: string | undefined): RailApi {
     (error: AxiosError) => Promise.reject(convertError(error)),
   );
 
+  let nextBoardSlot = Promise.resolve();
+  function waitForBoardSlot(): Promise<void> {
+    const slot = nextBoardSlot;
+    nextBoardSlot = slot.then(
+      () => new Promise((resolve) => setTimeout(resolve, BOARD_SPACING_MS)),
+    );
+    return slot;
+  }
+
   return {
     async getDepartures({ fromCrs, toCrs, after, until, earlier }, signal) {
+      await waitForBoardSlot();
       const params = { from: fromCrs, to: toCrs ?? 'none', after, until, earlier: earlier || null };
       const response = await client.get('/departures', { params, signal });
       return parseBody(departureBoardSchema, response.data);

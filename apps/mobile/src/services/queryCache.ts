@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { ZodType } from 'zod';
@@ -62,17 +63,40 @@ function deserializeCache(text: string, schemas: QuerySchemas): PersistedClient 
   return { ...header, clientState: { mutations: [], queries: validQueries } };
 }
 
+function getDataVersion(client: PersistedClient | undefined): string | undefined {
+  return client?.clientState.queries.map(({ state }) => state.dataUpdatedAt).join();
+}
+
+/** react-query saves on every state change. This persister writes only when the data changed. */
+function createPersister(schemas: QuerySchemas): Persister {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeCache,
+    deserialize: (text) => deserializeCache(text, schemas),
+  });
+  let storedVersion: string | undefined;
+  return {
+    ...persister,
+    async restoreClient() {
+      const client = await persister.restoreClient();
+      storedVersion = getDataVersion(client);
+      return client;
+    },
+    async persistClient(client) {
+      if (getDataVersion(client) === storedVersion) return;
+      storedVersion = getDataVersion(client);
+      await persister.persistClient(client);
+    },
+  };
+}
+
 export function createPersistOptions(
   schemas: QuerySchemas,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     maxAge: MAX_CACHE_AGE_MS,
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: QUERY_CACHE_KEY,
-      serialize: serializeCache,
-      deserialize: (text) => deserializeCache(text, schemas),
-    }),
+    persister: createPersister(schemas),
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
         String(queryKey[0]) in schemas && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS,

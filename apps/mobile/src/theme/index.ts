@@ -1,4 +1,4 @@
-export * from './colors';
+export * from './ThemeProvider';
 export * from './fonts';
 export * from './motion';
 export * from './tokens';

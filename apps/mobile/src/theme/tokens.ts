@@ -100,6 +100,9 @@ export const textVariants = {
   micro: { fontFamily: semiBold, fontSize: 12, lineHeight: 15 },
 } satisfies Record<string, TextStyle>;
 
+/** WCAG asks for text up to 200%. Beyond that, a time no longer fits across a phone. */
+export const MAX_SYSTEM_FONT_SCALE = 2;
+
 export type TextVariant = keyof typeof textVariants;
 
 export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };

@@ -48,6 +48,15 @@ test('a pair that two journeys need at different hours is one request that spans
   ]);
 });
 
+test.each([
+  [false, '2027-01-12T07:40:00.000Z'],
+  [true, undefined],
+])('with a late 07:40 cached and earlier=%s, after is %s', (earlier, expected) => {
+  const cached = mergeReplies(buildReply([buildSummary('late', 'RDG 07:40 08:05', 'PAD 08:30')]));
+  const request = { pair: { fromCrs: 'RDG', toCrs: 'PAD' }, span: { ...DEFAULT_SPAN, earlier } };
+  expect(createDeparturesRequest(request, cached, NOW).after).toBe(expected);
+});
+
 test('an older reply does not overwrite a newer one', () => {
   const board = mergeReplies(
     buildReply([buildSummary('train', 'RDG 08:10 08:15', 'PAD 08:40')], '08:02'),

@@ -15,7 +15,7 @@ export function DateTimeField({
   children,
 }: DateTimeFieldProps) {
   const colors = useColors();
-  const { fontFamily, fontSize } = useTextStyle('input');
+  const { fontFamily, fontSize } = useTextStyle('input') ?? {};
   // Typing passes through incomplete and out-of-range values, which never reach onChange.
   const [draft, setDraft] = useState<string | null>(null);
   return (

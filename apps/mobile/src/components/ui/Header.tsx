@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing, useTextLayout } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import { IconButton } from './Button';
 import { DocumentTitle } from './DocumentTitle';
 import { Icon, type IconName } from './Icon';
@@ -16,7 +16,7 @@ export function PageHeader({
   title,
   children,
 }: PropsWithChildren<{ overline: string; title: string }>) {
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   const regularVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <Column style={styles.pageHeader}>
@@ -44,7 +44,7 @@ interface StackHeaderProps extends PropsWithChildren {
 
 /** The header of a pushed screen. */
 export function StackHeader({ title, isForm, children }: StackHeaderProps) {
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   return (
     <Row gap="md" style={styles.stackHeader}>
       <DocumentTitle title={title} />

@@ -1,30 +1,67 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing, useColors, type SpacingName } from '@/theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { createThemedStyles, spacing, type SpacingName } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the parent's remaining space. */
   fill?: boolean;
+  wrap?: boolean;
 }
 
-export function Column({ gap = 'none', align, justify, fill, style, ...props }: StackProps) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && { flex: 1 }, style]} {...props} />;
-}
-
-export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+function renderStack(
+  isRow: boolean,
+  { gap, align, justify, fill, wrap, style, ...props }: StackProps,
+) {
   return (
-    <Column
-      gap="sm"
-      align="center"
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    <View
+      style={[
+        isRow && styles.row,
+        gap && gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useColors().line }} />;
+export function Column(props: StackProps) {
+  return renderStack(false, props);
 }
+
+export function Row(props: StackProps) {
+  return renderStack(true, props);
+}
+
+export function Divider() {
+  return <View style={useThemedStyles().divider} />;
+}
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
+
+const alignStyles = StyleSheet.create({
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+});
+
+const useThemedStyles = createThemedStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.line },
+}));

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { useTextLayout } from '@/theme';
+import { useTheme } from '@/theme';
 import { IconTile, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -36,7 +36,7 @@ interface FormRowProps {
 }
 
 export function FormRow({ icon, label, value, isPlaceholder }: FormRowProps) {
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   return (
     <Row gap="md">
       {!isCompact && <IconTile name={icon} />}

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ComponentProps, PropsWithChildren, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, sizes, spacing, useColors, useTextLayout } from '@/theme';
+import { radii, sizes, spacing, useColors, useTheme } from '@/theme';
 
 /** The gradient canvas, with a centred column that avoids the notch and the keyboard. */
 export function Screen({ children }: PropsWithChildren) {
@@ -25,7 +25,7 @@ export function Screen({ children }: PropsWithChildren) {
 /** Returns the padding that keeps scrolled content clear of the home indicator and pager bar. */
 export function useContentPadding({ hasPagerBar }: { hasPagerBar: boolean }): ViewStyle {
   const { bottom } = useSafeAreaInsets();
-  const { scale } = useTextLayout();
+  const { scale } = useTheme();
   const barClearance = hasPagerBar ? sizes.pagerBar * Math.max(1, scale) + spacing.sm : 0;
   return { paddingHorizontal: spacing.lg, paddingBottom: bottom + barClearance + spacing.xl };
 }

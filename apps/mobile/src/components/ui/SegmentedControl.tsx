@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, useTextLayout } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,7 +17,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {

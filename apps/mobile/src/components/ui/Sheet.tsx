@@ -1,14 +1,16 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { Animated, Easing, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  createThemedStyles,
-  HAS_NATIVE_DRIVER,
-  radii,
-  sizes,
-  spacing,
-  useReducedMotion,
-} from '@/theme';
+  Animated,
+  Easing,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, sizes, spacing, useReducedMotion } from '@/theme';
 import { Button, IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -33,7 +35,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       toValue: 0,
       duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: HAS_NATIVE_DRIVER,
+      useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [isMotionReduced, translateY]);
 

@@ -1,29 +1,29 @@
-import { Animated, View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useLoopProgress } from '@/theme';
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { Column, Row } from './Layout';
+import { Pulse } from './Pulse';
 
 const PULSE_DURATION_MS = 1400;
+const PULSE_KEYFRAMES = { opacity: [1, 0.5, 1], scale: [1, 1] };
 
 /** Placeholder rows in the shape of a train row. */
 export function SkeletonRows({ label, rowCount = 3 }: { label: string; rowCount?: number }) {
   const styles = useStyles();
-  const opacity = useLoopProgress(PULSE_DURATION_MS).interpolate({
-    inputRange: [0, 0.5, 1],
-    outputRange: [1, 0.5, 1],
-  });
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={{ opacity }}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap="lg" style={styles.row}>
-          <View style={[styles.block, styles.time]} />
-          <Column fill gap="sm">
-            <View style={[styles.line, styles.shortLine]} />
-            <View style={styles.line} />
-          </Column>
-          <View style={styles.block} />
-        </Row>
-      ))}
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={label}>
+      <Pulse durationMs={PULSE_DURATION_MS} keyframes={PULSE_KEYFRAMES}>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <Row key={index} gap="lg" style={styles.row}>
+            <View style={[styles.block, styles.time]} />
+            <Column fill gap="sm">
+              <View style={[styles.line, styles.shortLine]} />
+              <View style={styles.line} />
+            </Column>
+            <View style={styles.block} />
+          </Row>
+        ))}
+      </Pulse>
+    </View>
   );
 }
 

@@ -1,8 +1,11 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors, useTextStyle, type ColorName, type TextVariant } from '@/theme';
-
-/** WCAG asks for text up to 200%. Beyond that, a time no longer fits across a phone. */
-export const MAX_SYSTEM_FONT_SCALE = 2;
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  createThemedStyles,
+  MAX_SYSTEM_FONT_SCALE,
+  useTextStyle,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,18 +25,32 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
-  const textStyle = useTextStyle(variant);
+  const variantStyle = useTextStyle(variant);
+  const colorStyle = useColorStyles()[color];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       style={[
-        textStyle,
-        { color: colors[color], textAlign: align, flexShrink: shrink ? 1 : 0 },
-        isStruck && { textDecorationLine: 'line-through' },
+        variantStyle,
+        colorStyle,
+        align && styles[align],
+        shrink ? styles.shrink : styles.fixed,
+        isStruck && styles.struck,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  shrink: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,9 +1,17 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useColors, useTextStyle } from '@/theme';
+import {
+  createThemedStyles,
+  MAX_SYSTEM_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  useTextStyle,
+} from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
-import { MAX_SYSTEM_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -14,6 +14,7 @@ export * from './ListRow';
 export * from './Pill';
 export * from './ProgressBar';
 export * from './PullToRefresh';
+export * from './Pulse';
 export * from './Screen';
 export * from './SegmentedControl';
 export * from './Sheet';

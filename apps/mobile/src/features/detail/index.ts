@@ -1,5 +1,5 @@
 export { serviceQuerySchemas, useServices, type ServiceState } from './hooks/useServices';
 export { useIsTracking } from './hooks/useTrackedService';
-export { trackingStore, type Tracking } from './model/trackingStore';
+export { startTracking, trackingStore, type Tracking } from './model/trackingStore';
 export { findUserStops, updateRide } from './model/userStops';
 export { DetailScreen } from './screen/DetailScreen';

@@ -1,17 +1,11 @@
-import { Animated, View } from 'react-native';
-import { Icon } from '@/components/ui';
-import { createThemedStyles, radii, useLoopProgress } from '@/theme';
+import { View } from 'react-native';
+import { Icon, Pulse } from '@/components/ui';
+import { createThemedStyles, radii } from '@/theme';
 import type { StopView } from '../model/stopView';
 
 const MARKER_SIZE = 28;
 const PULSE_DURATION_MS = 1800;
-
-function Pulse() {
-  const progress = useLoopProgress(PULSE_DURATION_MS);
-  const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: [0.4, 0] });
-  const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [1.2, 1.8] });
-  return <Animated.View style={[useStyles().pulse, { opacity, transform: [{ scale }] }]} />;
-}
+const PULSE_KEYFRAMES = { opacity: [0.4, 0], scale: [1.2, 1.8] };
 
 /** One stop's part of the vertical line, with the train marker when the service is there. */
 export function ProgressRail({
@@ -33,7 +27,11 @@ export function ProgressRail({
           testID="train-marker"
           style={[styles.marker, progress === 'leaving' && styles.markerBetween]}
         >
-          {isLive && <Pulse />}
+          {isLive && (
+            <Pulse durationMs={PULSE_DURATION_MS} keyframes={PULSE_KEYFRAMES}>
+              <View style={styles.halo} />
+            </Pulse>
+          )}
           <View style={styles.markerFace}>
             <Icon name="train" size={15} color="onButton" />
           </View>
@@ -64,14 +62,15 @@ const useStyles = createThemedStyles((colors) => {
     },
     travelled: { backgroundColor: colors.brand, borderColor: colors.brand },
     hidden: { opacity: 0 },
-    marker: { position: 'absolute' },
+    marker: { ...circle, position: 'absolute' },
     markerBetween: { bottom: -MARKER_SIZE / 2 },
     markerFace: {
       ...circle,
+      position: 'absolute',
       alignItems: 'center',
       justifyContent: 'center',
       backgroundColor: colors.buttonStart,
     },
-    pulse: { ...circle, position: 'absolute', backgroundColor: colors.brand },
+    halo: { ...circle, backgroundColor: colors.brand },
   };
 });

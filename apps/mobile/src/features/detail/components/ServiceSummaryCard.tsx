@@ -1,22 +1,25 @@
+import type { TrackedService } from '@rightaway/shared';
 import { Banner, Card, Column, Pill, Row, Text } from '@/components/ui';
-import { describeRide, formatPortion } from '@/features/trains';
+import { formatPortion, type Ride } from '@/features/trains';
 import { UNKNOWN_VALUE } from '@/services/format';
-import type { ServiceState } from '../hooks/useServices';
 import { describeRunningState, formatHeadline } from '../model/progress';
 import { findUserStops } from '../model/userStops';
 import { Carriages } from './Carriages';
 
-export function ServiceSummaryCard({ ride, service, isLive, failure }: ServiceState) {
-  const { operator, originName, carriages, mode, reason, portion } = service ?? ride;
-  const status = service
-    ? describeRunningState(service, findUserStops(ride, service.callingPoints), isLive)
-    : describeRide(ride).status;
-  const pendingHeadline = failure ? 'Position not known' : `Finding your ${mode}…`;
+export interface ServiceProps {
+  ride: Ride;
+  service: TrackedService;
+  isLive: boolean;
+}
+
+export function ServiceSummaryCard({ ride, service, isLive }: ServiceProps) {
+  const { operator, originName, carriages, mode, reason, portion } = service;
+  const status = describeRunningState(service, findUserStops(ride, service.callingPoints), isLive);
   return (
     <Card gap="sm">
       <Column gap="xxs">
         <Text role="heading" aria-level={2} variant="cardTitle">
-          {service ? formatHeadline(service, isLive) : pendingHeadline}
+          {formatHeadline(service, isLive)}
         </Text>
         <Text variant="caption" color="textCaption">
           {operator ?? UNKNOWN_VALUE} · from {originName}

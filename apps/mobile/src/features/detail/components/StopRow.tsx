@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 import { Column, Pill, Row, Text } from '@/components/ui';
 import { formatSpokenRow, PlatformBadge } from '@/features/trains';
-import { tones, useTextLayout } from '@/theme';
+import { tones, useTheme } from '@/theme';
 import type { StopView } from '../model/stopView';
 import { ProgressRail } from './ProgressRail';
 
@@ -13,7 +13,7 @@ interface StopRowProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function StopRow({ stop, onLayout, ...railProps }: StopRowProps) {
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   const { name, status, action, isCancelled, progress } = stop;
   const isMuted = isCancelled || progress === 'beyond' || progress === 'leaving';
   const time = (

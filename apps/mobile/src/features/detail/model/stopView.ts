@@ -4,14 +4,7 @@ import {
   type CallTime,
   type TrackedService,
 } from '@rightaway/shared';
-import { getStationName, type StationMap } from '@/features/stations';
-import {
-  describeEstimate,
-  describeRide,
-  type Badge,
-  type PlatformView,
-  type Ride,
-} from '@/features/trains';
+import { describeEstimate, type Badge, type PlatformView, type Ride } from '@/features/trains';
 import { findPosition } from './progress';
 import { findUserStops } from './userStops';
 
@@ -80,30 +73,4 @@ export function describeStops(service: TrackedService, ride: Ride, isLive: boole
       progress: getProgress(stop, index),
     };
   });
-}
-
-/** Returns the user's own stops from the tapped row, to show until the full list arrives. */
-export function describeRideStops(ride: Ride, stations: StationMap): StopView[] {
-  const { time, status, platform, isCancelled } = describeRide(ride);
-  const boarding: StopView = {
-    name: getStationName(stations, ride.fromCrs),
-    time,
-    status,
-    action: 'Get on',
-    platform,
-    isCancelled,
-    progress: 'before',
-  };
-  if (ride.toCrs === null || ride.staTo === null) return [boarding];
-  return [
-    boarding,
-    {
-      ...boarding,
-      name: getStationName(stations, ride.toCrs),
-      time: ride.staTo,
-      status: describeEstimate(ride.etaTo, ride.freshness === 'live'),
-      action: 'Get off',
-      platform: { mode: ride.mode, number: ride.platformTo, hasChanged: false },
-    },
-  ];
 }

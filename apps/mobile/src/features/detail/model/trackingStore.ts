@@ -8,13 +8,18 @@ const trackingSchema = z.object({
   rides: rideSchema.array(),
   /** The index in `rides` of the service that Detail shows. */
   legIndex: z.int(),
+  trackedAtMs: z.number(),
 });
 
 export type Tracking = z.infer<typeof trackingSchema>;
 
-const NOT_TRACKING: Tracking = { journeyId: null, rides: [], legIndex: 0 };
+const NOT_TRACKING: Tracking = { journeyId: null, rides: [], legIndex: 0, trackedAtMs: 0 };
 
 export const trackingStore = createPersistedStore('tracking', trackingSchema, NOT_TRACKING);
+
+export function startTracking(tracking: Omit<Tracking, 'trackedAtMs'>): void {
+  trackingStore.update({ ...tracking, trackedAtMs: Date.now() });
+}
 
 export function stopTracking(): void {
   trackingStore.update(NOT_TRACKING);

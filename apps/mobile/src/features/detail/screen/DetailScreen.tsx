@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import {
   Button,
   EmptyState,
@@ -11,18 +11,12 @@ import {
 } from '@/components/ui';
 import { shortenStationName } from '@/features/stations';
 import { Tip } from '@/features/tips';
-import {
-  formatFetchTime,
-  formatStaleNotice,
-  getRideKey,
-  markRideStale,
-  StaleBanner,
-} from '@/features/trains';
+import { formatFetchTime, formatStaleNotice, getRideKey, StaleBanner } from '@/features/trains';
 import { useIsForeground } from '@/services/appState';
 import { useNow } from '@/services/clock';
 import { subscribeToReconnect } from '@/services/connectivity';
 import { useManualRefresh } from '@/services/refresh';
-import { ServiceProgress } from '../components/ServiceProgress';
+import { TrackedTrain } from '../components/TrackedTrain';
 import { useTrackedService } from '../hooks/useTrackedService';
 
 function IdleDetail(props: { illustration: IllustrationName; title: string; message: string }) {
@@ -44,7 +38,8 @@ function IdleDetail(props: { illustration: IllustrationName; title: string; mess
   );
 }
 
-export function DetailScreen() {
+// The router renders a page again on every page turn.
+export const DetailScreen = memo(function DetailScreen() {
   const now = useNow();
   const state = useTrackedService({ isPolling: useIsForeground() });
   const { refreshPage, isRefreshing } = useManualRefresh('detail');
@@ -100,10 +95,7 @@ export function DetailScreen() {
           onRetry={refreshPage}
         />
       )}
-      <ServiceProgress
-        key={getRideKey(ride)}
-        state={failure ? { ...state, ride: markRideStale(ride, now) } : state}
-      />
+      <TrackedTrain key={getRideKey(ride)} {...state} />
     </Screen>
   );
-}
+});

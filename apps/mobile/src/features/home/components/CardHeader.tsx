@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { formatRoute, formatWindow, setJourneyOpen, type Journey } from '@/features/journeys';
 import { useStations } from '@/features/stations';
-import { spacing, useTextLayout } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import { setMenuJourney } from '../model/cardViewStore';
 import type { HeaderItem } from '../model/homeItems';
 
@@ -61,7 +61,7 @@ export function CardHeader({ item: { journey, countdown, isCollapsible } }: { it
 
 export function CollapsedCard({ journey }: { journey: Journey }) {
   const stations = useStations();
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   const caption = [
     formatRoute(journey.legs, stations),
     journey.windows.map(formatWindow).join(' · '),

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { Column, Pill, Row, Text } from '@/components/ui';
 import { TIME_COLUMN_WIDTH } from '@/features/trains';
-import { createThemedStyles, radii, spacing, useTextLayout } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 import type { ChangeView } from '../model/entryView';
 
 export function ChangeRow({ margin, details }: ChangeView) {
   const styles = useStyles();
-  const { scale, isCompact } = useTextLayout();
+  const { scale, isCompact } = useTheme();
   const [firstDetail, ...otherDetails] = details;
   const spokenText = [margin.label, ...details]
     .join(', ')

@@ -2,11 +2,17 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui';
-import { trackingStore } from '@/features/detail';
+import { startTracking } from '@/features/detail';
 import { useStations } from '@/features/stations';
-import { formatSpokenRow, TrainRow, type Ride, type TrainRowView } from '@/features/trains';
+import {
+  describeLegRow,
+  formatSpokenRow,
+  TrainRow,
+  type Ride,
+  type TrainRowView,
+} from '@/features/trains';
 import { spacing } from '@/theme';
-import { describeChange, describeDirectRow, describeLegRow } from '../model/entryView';
+import { describeChange, describeDirectRow } from '../model/entryView';
 import type { EntryItem } from '../model/homeItems';
 import { ChangeRow } from './ChangeRow';
 
@@ -26,7 +32,7 @@ export function EntryRow({ item }: { item: EntryItem }) {
   }
 
   function trackRide(legIndex: number) {
-    trackingStore.update({ journeyId: journey.id, rides: entry.rides, legIndex });
+    startTracking({ journeyId: journey.id, rides: entry.rides, legIndex });
     router.navigate('/detail');
   }
 

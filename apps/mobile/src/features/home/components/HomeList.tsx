@@ -1,6 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { List, PullToRefresh } from '@/components/ui';
 import { useJourneyStore } from '@/features/journeys';
 import { Tip } from '@/features/tips';
@@ -25,15 +24,14 @@ function chooseTip(items: readonly HomeItem[]): string {
   return 'Already on board? Earlier services lists the trains that have left.';
 }
 
-export function HomeList({ items }: { items: HomeItem[] }) {
+export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] }) {
   const { refreshPage, isRefreshing } = useManualRefresh('home');
-  const isFocused = useIsFocused();
   const lastSaved = useJourneyStore((state) => state.lastSaved);
   const lastRevealed = useRef(lastSaved);
   const listRef = useRef<FlashListRef<HomeItem>>(null);
 
   useEffect(() => {
-    if (!isFocused || lastSaved === lastRevealed.current) return;
+    if (lastSaved === lastRevealed.current) return;
     lastRevealed.current = lastSaved;
     const index = items.findIndex(
       (item) => item.type === 'header' && item.journey.id === lastSaved?.id,
@@ -41,7 +39,7 @@ export function HomeList({ items }: { items: HomeItem[] }) {
     const hasSectionHeader = items[index - 1]?.type === 'section';
     if (index >= 0)
       void listRef.current?.scrollToIndex({ index: hasSectionHeader ? index - 1 : index });
-  }, [isFocused, items, lastSaved]);
+  }, [items, lastSaved]);
 
   return (
     <List
@@ -57,4 +55,4 @@ export function HomeList({ items }: { items: HomeItem[] }) {
       ListFooterComponent={<Tip message={chooseTip(items)} />}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
-import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { getFreshness } from '@/features/trains';
 import { getCurrentMinute, useNow } from '@/services/clock';
 import { useIsOffline } from '@/services/connectivity';
@@ -19,18 +20,18 @@ import {
   type BoardRequest,
   type JourneyDemand,
 } from '../model/boardRequests';
+import { BOARD_KEY_PREFIX, useBoardCache } from './useBoardCache';
 
 export const boardQuerySchemas = { board: boardSchema };
-
-/** The key omits the span, so that a moving span never empties a card. */
-function getBoardKey(pair: Pair): string[] {
-  return ['board', 'home', getPairKey(pair)];
-}
 
 function createBoardQuery(railApi: RailApi, request: BoardRequest, isPolling: boolean) {
   const { pair, span } = request;
   return queryOptions({
-    queryKey: getBoardKey(pair),
+    // The key omits the span, so that a moving span never empties a card.
+    queryKey: [...BOARD_KEY_PREFIX, getPairKey(pair)],
+    // useBoardCache delivers the results, and rows compare themselves by value.
+    notifyOnChangeProps: [],
+    structuralSharing: false,
     async queryFn({ client, queryKey, signal }): Promise<Board> {
       const cached = client.getQueryData<Board>(queryKey);
       const reply = await railApi.getDepartures(
@@ -53,33 +54,38 @@ function createBoardQuery(railApi: RailApi, request: BoardRequest, isPolling: bo
 /** Loads and polls the board of every pair in `demands`, with one request for each pair. */
 export function useBoards(demands: readonly JourneyDemand[], isPolling: boolean): BoardStates {
   const railApi = useRailApi();
-  const queryClient = useQueryClient();
+  const queryStates = useBoardCache();
   const now = useNow();
   const isOffline = useIsOffline();
 
-  // The queries below render this hook again whenever one of these states changes.
-  function getSettledRides(pair: Pair) {
-    const state = queryClient.getQueryState<Board>(getBoardKey(pair));
-    return state?.data?.rides ?? (state?.errorUpdatedAt ? [] : null);
-  }
+  const requests = useMemo(() => {
+    function getSettledRides(pair: Pair) {
+      const state = queryStates.get(getPairKey(pair));
+      return state?.data?.rides ?? (state?.errorUpdatedAt ? [] : null);
+    }
+    return planBoardRequests(demands, getSettledRides, now);
+  }, [demands, now, queryStates]);
 
-  const requests = planBoardRequests(demands, getSettledRides, now);
-  return useQueries({
-    queries: requests.map((request) => createBoardQuery(railApi, request, isPolling)),
-    combine(queries) {
-      const states: BoardStates = {};
-      requests.forEach(({ pair, span }, index) => {
-        const query = queries[index];
-        if (!query) return;
-        const { isLive, failure } = getFreshness(query, now, isOffline);
-        const board = query.data;
-        states[getPairKey(pair)] = {
-          board,
-          failure,
-          isLive: isLive && board !== undefined && coversTimeRange(board.span, span),
-        };
-      });
-      return states;
-    },
+  useQueries({
+    queries: useMemo(
+      () => requests.map((request) => createBoardQuery(railApi, request, isPolling)),
+      [isPolling, railApi, requests],
+    ),
   });
+
+  return useMemo(() => {
+    const boards: BoardStates = {};
+    for (const { pair, span } of requests) {
+      const state = queryStates.get(getPairKey(pair));
+      if (!state) continue;
+      const { isLive, failure } = getFreshness(state, now, isOffline);
+      const board = state.data;
+      boards[getPairKey(pair)] = {
+        board,
+        failure,
+        isLive: isLive && board !== undefined && coversTimeRange(board.span, span),
+      };
+    }
+    return boards;
+  }, [isOffline, now, queryStates, requests]);
 }

@@ -1,10 +1,10 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { trackingStore, useServices } from '@/features/detail';
 import { groupJourneys, openJourneysStore, useJourneyStore } from '@/features/journeys';
 import { useStations } from '@/features/stations';
 import { useIsForeground } from '@/services/appState';
 import { useNow } from '@/services/clock';
+import { useDeferredFocus } from '@/services/focus';
 import { useCardViewStore } from '../model/cardViewStore';
 import { summarizeDataAge, type DataAge } from '../model/dataAge';
 import { buildHomeItems, type HomeItem } from '../model/homeItems';
@@ -18,9 +18,10 @@ export function useHome(): { items: HomeItem[]; dataAge: DataAge | null } {
   const stations = useStations();
   const journeys = useJourneyStore((state) => state.journeys);
   const openIds = openJourneysStore.useValue((state) => state.journeyIds);
-  const tracking = trackingStore.useValue((state) => state);
+  // Deferred, so that the glide to Detail starts before Home is rebuilt.
+  const tracking = useDeferredValue(trackingStore.useValue((state) => state));
+  const isFocused = useDeferredFocus();
   const { earlierById, expandedById } = useCardViewStore();
-  const isFocused = useIsFocused();
   const isPolling = useIsForeground() && isFocused;
 
   const services = useServices(

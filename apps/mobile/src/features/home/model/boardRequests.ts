@@ -115,7 +115,11 @@ export function createDeparturesRequest(
   const lateTimes = (cached?.rides ?? [])
     .filter((ride) => ride.status === 'late' && isCancellationCurrent(ride, now))
     .map((ride) => Date.parse(ride.scheduledDepartAt));
-  const afterMs = Math.min(now + span.afterMinutes * MS_PER_MINUTE, ...lateTimes);
+  // With `earlier`, a past `after` would instead limit how far back the server looks.
+  const afterMs = Math.min(
+    now + span.afterMinutes * MS_PER_MINUTE,
+    ...(span.earlier ? [] : lateTimes),
+  );
   // The default span needs no parameters, so every commuter on a pair shares one cacheable URL.
   if (afterMs === now && span.untilMinutes === DEFAULT_BOARD_SPAN_MINUTES)
     return { ...pair, earlier: span.earlier };

@@ -3,9 +3,7 @@ import type { LegStations } from '@/features/journeys';
 import { getShortStationName, type StationMap } from '@/features/stations';
 import {
   describeRide,
-  formatTerminus,
   isBoardable,
-  vehicleNames,
   type Badge,
   type Ride,
   type TrainRowView,
@@ -49,17 +47,6 @@ export function describeDirectRow(
     leg.sourceCrs.length > 1 ? [`From ${getShortStationName(stations, ride.fromCrs)}`] : [];
   const otherLines = otherRides.flatMap((other) => describeOtherRide(ride, other, stations));
   return { ...view, lines: [...sourceLines, ...view.lines, ...otherLines] };
-}
-
-export function describeLegRow(ride: Ride, stations: StationMap): TrainRowView {
-  const view = describeRide(ride);
-  const toName =
-    ride.toCrs === null ? ride.destinationName : getShortStationName(stations, ride.toCrs);
-  return {
-    ...view,
-    title: `${getShortStationName(stations, ride.fromCrs)} → ${toName}`,
-    lines: [`${vehicleNames[ride.mode]} to ${formatTerminus(ride)}`, ...view.lines],
-  };
 }
 
 function describeMargin({ level, minutes, inbound, onward }: Change): Badge {

@@ -28,12 +28,19 @@ export function mapChanges<Result>(
   return results;
 }
 
+function getSortKey(rides: readonly Ride[]): number[] {
+  return rides
+    .slice(-1)
+    .map(getArrivalMs)
+    .concat(rides.map((ride) => ride.departMs));
+}
+
 export function createOption(rides: Ride[]): ItineraryOption {
   return {
     id: getOptionId(rides),
     rides,
     connections: mapChanges(rides, getConnection),
-    sortKey: [...rides.slice(-1).map(getArrivalMs), ...rides.map((ride) => ride.departMs)],
+    sortKey: getSortKey(rides),
   };
 }
 
@@ -55,14 +62,15 @@ export function compareOptions(first: ItineraryOption, second: ItineraryOption):
  * Ranks the ways to ride one sequence of trains when they share several stations: the safest
  * worst margin (all greens are equal), the earliest arrival and start, then the longest margins.
  */
-export function getVariantKey({ connections, sortKey }: ItineraryOption): number[] {
-  const margins = connections.map(({ level, minutes }) =>
-    level === 'sameTrain' ? GREEN_MARGIN_MINUTES : (minutes ?? 0),
+export function getVariantKey(rides: readonly Ride[]): number[] {
+  const negatedMargins = mapChanges(rides, (inbound, onward) => {
+    const { level, minutes } = getConnection(inbound, onward);
+    return -(level === 'sameTrain' ? GREEN_MARGIN_MINUTES : (minutes ?? 0));
+  });
+  const sortKey = getSortKey(rides);
+  return [Math.max(-GREEN_MARGIN_MINUTES, ...negatedMargins)].concat(
+    sortKey.slice(0, 2),
+    negatedMargins,
+    sortKey,
   );
-  return [
-    -Math.min(GREEN_MARGIN_MINUTES, ...margins),
-    ...sortKey.slice(0, 2),
-    ...margins.map((margin) => -margin),
-    ...sortKey,
-  ];
 }

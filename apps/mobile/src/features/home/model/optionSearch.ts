@@ -19,11 +19,13 @@ export type LegCandidates = readonly (readonly Ride[])[];
 
 /** Returns each of `chains` preceded by each of `rides` that connects with it. */
 function prependRides(chains: Ride[][], rides: readonly Ride[], minMargin: number): Ride[][] {
-  return chains.flatMap((chain) =>
-    rides
-      .filter((ride) => !chain[0] || canConnect(ride, chain[0], minMargin))
-      .map((ride) => [ride, ...chain]),
-  );
+  const longerChains: Ride[][] = [];
+  for (const chain of chains) {
+    for (const ride of rides) {
+      if (!chain[0] || canConnect(ride, chain[0], minMargin)) longerChains.push([ride, ...chain]);
+    }
+  }
+  return longerChains;
 }
 
 function listChains(legs: LegCandidates, minMargin: number): Ride[][] {
@@ -33,11 +35,10 @@ function listChains(legs: LegCandidates, minMargin: number): Ride[][] {
   );
 }
 
-function chooseVariant(chains: Ride[][]): ItineraryOption {
+function chooseVariant(chains: Ride[][]): Ride[] {
   return chains
-    .map(createOption)
-    .map((option) => ({ option, key: getVariantKey(option) }))
-    .reduce((best, variant) => (compareKeys(variant.key, best.key) < 0 ? variant : best)).option;
+    .map((rides) => ({ rides, key: getVariantKey(rides) }))
+    .reduce((best, variant) => (compareKeys(variant.key, best.key) < 0 ? variant : best)).rides;
 }
 
 /** Sorts `options`, and keeps only the first all-green option of each first train. */
@@ -81,7 +82,7 @@ function searchOptions(
       const sameTrains = chain.map(
         (ride, legIndex) => ridesByService[legIndex]?.get(ride.serviceId) ?? [],
       );
-      ranked.push(chooseVariant(listChains(sameTrains, minMargin)));
+      ranked.push(createOption(chooseVariant(listChains(sameTrains, minMargin))));
     }
     if (chains.length > 0) ranked = rankOptions(ranked).slice(0, limit);
   }

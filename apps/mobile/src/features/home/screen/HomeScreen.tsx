@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   Banner,
   Button,
@@ -16,7 +17,8 @@ import { HomeList } from '../components/HomeList';
 import { useHome } from '../hooks/useHome';
 import { setMenuJourney, useCardViewStore } from '../model/cardViewStore';
 
-export function HomeScreen() {
+// The router renders a page again on every page turn.
+export const HomeScreen = memo(function HomeScreen() {
   const { items, dataAge } = useHome();
   const unreadableCount = useJourneyStore((state) => state.unreadableCount);
   const menuJourney = useCardViewStore((state) => state.menuJourney);
@@ -67,4 +69,4 @@ export function HomeScreen() {
       )}
     </Screen>
   );
-}
+});

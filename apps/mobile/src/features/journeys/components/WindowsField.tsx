@@ -11,7 +11,7 @@ import {
   Row,
   Text,
 } from '@/components/ui';
-import { createThemedStyles, radii, spacing, useTextLayout } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 import type { WindowTimes } from '../model/journey';
 import { MAX_WINDOWS, type JourneyForm } from '../model/journeyForm';
 import { weekdays } from '../model/journeyText';
@@ -25,7 +25,7 @@ function toggleDay(days: number[], day: number): number[] {
 }
 
 function TimeField(props: { label: string; value: string; onChange: (value: string) => void }) {
-  const { isCompact } = useTextLayout();
+  const { isCompact } = useTheme();
   return (
     <DateTimeField mode="time" style={useStyles().timeField} {...props}>
       <Text variant={isCompact ? 'timeSmall' : 'time'} align="center">

@@ -2,6 +2,7 @@ import { TopTabs } from 'expo-router/js-top-tabs';
 import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { FocusBoundary, swipeListeners } from '@/components/ui';
+import { useHasStarted } from '@/services/startup';
 import { useReducedMotion } from '@/theme';
 import { PagerBar, type PagerBarProps } from '../components/PagerBar';
 import { pages } from '../model/pages';
@@ -11,6 +12,7 @@ const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'initialRoute';
 
 export function PagerLayout() {
   const { width } = useWindowDimensions();
+  const hasStarted = useHasStarted();
   const isMotionReduced = useReducedMotion();
   return (
     <TopTabs
@@ -26,7 +28,7 @@ export function PagerLayout() {
         <FocusBoundary>{children}</FocusBoundary>
       )}
       screenListeners={swipeListeners}
-      screenOptions={{ animationEnabled: !isMotionReduced }}
+      screenOptions={{ animationEnabled: !isMotionReduced, lazy: !hasStarted }}
     >
       {pages.map(({ name }) => (
         <TopTabs.Screen key={name} name={name} />

@@ -1,6 +1,6 @@
 import { MAX_PLAN_DAYS_AHEAD, type PlanRequest } from '@rightaway/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import {
   Banner,
@@ -40,7 +40,8 @@ interface Search {
   requestedDate: string;
 }
 
-export function PlannerScreen() {
+// The router renders a page again on every page turn.
+export const PlannerScreen = memo(function PlannerScreen() {
   const railApi = useRailApi();
   const now = useNow();
   const isOffline = useIsOffline();
@@ -143,4 +144,4 @@ export function PlannerScreen() {
       </ScreenScroll>
     </Screen>
   );
-}
+});

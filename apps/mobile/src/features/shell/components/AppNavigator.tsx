@@ -5,10 +5,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { FocusBoundary } from '@/components/ui';
-import { fontScaleMultipliers, settingsStore } from '@/features/settings';
 import { useStationSync } from '@/features/stations';
 import { useExpertNotice } from '@/features/tips';
-import { FontScaleContext, useColors } from '@/theme';
+import { useColors } from '@/theme';
 import { EnvironmentLabel } from './EnvironmentLabel';
 import { ToastHost } from './ToastHost';
 
@@ -19,7 +18,6 @@ const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 export function AppNavigator() {
   const colors = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const fontScale = settingsStore.useValue((settings) => settings.fontScale);
   useExpertNotice();
   useStationSync();
 
@@ -32,16 +30,14 @@ export function AppNavigator() {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvasBottom } }}
     >
-      <FontScaleContext value={fontScaleMultipliers[fontScale]}>
-        <StatusBar style="auto" />
-        <EnvironmentLabel>
-          <Stack
-            screenOptions={{ headerShown: false, presentation: PRESENTATION }}
-            screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
-          />
-        </EnvironmentLabel>
-        <ToastHost />
-      </FontScaleContext>
+      <StatusBar style="auto" />
+      <EnvironmentLabel>
+        <Stack
+          screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+          screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+        />
+      </EnvironmentLabel>
+      <ToastHost />
     </ThemeProvider>
   );
 }

@@ -8,6 +8,7 @@ import { createPersistOptions, createQueryClient } from '@/services/queryCache';
 import { RailApiContext, type RailApi } from '@/services/railApi';
 import { fontAssets } from '@/theme';
 import { AppNavigator } from '../components/AppNavigator';
+import { SettingsTheme } from '../components/SettingsTheme';
 import { useStoredData } from '../hooks/useStoredData';
 
 /** Waits for local data and fonts, and never for the network. */
@@ -27,7 +28,9 @@ export function AppRoot({ railApi }: { railApi: RailApi }) {
     <RailApiContext value={railApi}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <StartupGate>
-          <AppNavigator />
+          <SettingsTheme>
+            <AppNavigator />
+          </SettingsTheme>
         </StartupGate>
       </PersistQueryClientProvider>
     </RailApiContext>

@@ -15,11 +15,16 @@ import {
   TextField,
 } from '@/components/ui';
 import { Tip } from '@/features/tips';
+import { formatCount } from '@/services/format';
 import { spacing } from '@/theme';
 import { StationRow } from '../components/StationRow';
 import { addRecentStation, recentStationsStore, usePickerStore } from '../model/pickerStore';
 import { buildSearchIndex, MAX_QUERY_LENGTH, searchStations } from '../model/stationSearch';
 import { useStations } from '../model/stationStore';
+
+/** Every key press renders the list again, so few rows are drawn beyond the screen. */
+const DRAW_DISTANCE = 60;
+const MAIN_STATION_CODES = 'LST PAD WAT VIC LBG EUS KGX BHM MAN LDS GLC EDB CDF'.split(' ');
 
 export function StationPickerScreen() {
   const navigation = useNavigation();
@@ -31,14 +36,17 @@ export function StationPickerScreen() {
   const query = input.trim();
 
   const index = useMemo(() => buildSearchIndex(stations.values()), [stations]);
-  const results = useMemo(
-    () =>
-      query ? searchStations(index, query) : recentCodes.flatMap((crs) => stations.get(crs) ?? []),
-    [index, query, recentCodes, stations],
-  );
+  const results = useMemo(() => {
+    if (query) return searchStations(index, query);
+    return [...new Set([...recentCodes, ...MAIN_STATION_CODES])].flatMap(
+      (crs) => stations.get(crs) ?? [],
+    );
+  }, [index, query, recentCodes, stations]);
 
   // Opened by its URL, the picker has no form to return a station to.
   if (!request) return <Redirect href="/" />;
+
+  const suggestionsTitle = recentCodes.length > 0 ? 'Recent and main stations' : 'Main stations';
 
   function changeInput(text: string) {
     setInput(text);
@@ -82,34 +90,32 @@ export function StationPickerScreen() {
             )
           }
         />
-        {!query && results.length > 0 && <SectionHeader title="Recent" icon="time-outline" />}
+        <SectionHeader title={query ? formatCount(results.length, 'station') : suggestionsTitle} />
       </Column>
       <List
         ref={listRef}
         data={results}
         keyExtractor={(station) => station.crs}
 
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
 
         renderItem={({ item, index: rowIndex }) => (
           <CardSlice isFirst={rowIndex === 0} isLast={rowIndex === results.length - 1}>
-            <StationRow station={item} query={query} onSelect={selectStation} />
+            <StationRow
+              station={item}
+              query={query}
+              isRecent={recentCodes.includes(item.crs)}
+              onSelect={selectStation}
+            />
           </CardSlice>
         )}
         ListEmptyComponent={
-          query ? (
-            <EmptyState
-              illustration="stopSignal"
-              title="No station found"
-              message="Check the spelling, or try just the first few letters."
-            />
-          ) : (
-            <EmptyState
-              illustration="platform"
-              title="Find a station"
-              message="Start typing to search every station in Great Britain."
-            />
-          )
+          <EmptyState
+            illustration="stopSignal"
+            title="No station found"
+            message="Check the spelling, or try just the first few letters."
+          />
         }
         ListFooterComponent={<Tip message="Three-letter codes work too: try KGX." />}
         ListFooterComponentStyle={styles.footer}

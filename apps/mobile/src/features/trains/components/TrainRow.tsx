@@ -1,12 +1,12 @@
 import { Column, Pill, Row, Text } from '@/components/ui';
-import { spacing, tones, useTextLayout } from '@/theme';
+import { spacing, tones, useTheme } from '@/theme';
 import type { TrainRowView } from '../model/rideView';
 import { PlatformBadge } from './PlatformBadge';
 
 export const TIME_COLUMN_WIDTH = 70;
 
 export function TrainRow({ view }: { view: TrainRowView }) {
-  const { scale, isCompact } = useTextLayout();
+  const { scale, isCompact } = useTheme();
   const description = (
     <Column fill={!isCompact}>
       <Text variant="bodyStrong">{view.title}</Text>

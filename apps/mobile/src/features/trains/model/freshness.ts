@@ -1,5 +1,5 @@
 import { getCalendarDate, getClockTime } from '@rightaway/shared';
-import type { QueryObserverResult } from '@tanstack/react-query';
+import type { QueryState } from '@tanstack/react-query';
 import { formatDate } from '@/services/format';
 import { POLL_INTERVAL_MS } from '@/services/polling';
 import { getFailureKind, type FailureKind } from '@/services/railApi';
@@ -15,7 +15,10 @@ export interface Freshness {
 }
 
 export function getFreshness(
-  query: QueryObserverResult<{ stale: boolean }>,
+  query: Pick<
+    QueryState<{ stale: boolean }>,
+    'data' | 'dataUpdatedAt' | 'error' | 'errorUpdatedAt'
+  >,
   now: number,
   isOffline: boolean,
 ): Freshness {

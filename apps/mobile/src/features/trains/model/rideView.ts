@@ -1,6 +1,6 @@
 import { getClockTime, type Portion, type VehicleMode } from '@rightaway/shared';
 import type { IconName } from '@/components/ui';
-import { shortenStationName } from '@/features/stations';
+import { getShortStationName, shortenStationName, type StationMap } from '@/features/stations';
 import { formatCount, formatFacts, UNKNOWN_VALUE } from '@/services/format';
 import type { Tone } from '@/theme';
 import type { Ride } from './ride';
@@ -70,7 +70,7 @@ function formatArrival(ride: Ride, stationName?: string): string | null {
   return [prefix, stationName, time].filter(Boolean).join(' ');
 }
 
-export function formatTerminus({ destinationName, via }: Ride): string {
+function formatTerminus({ destinationName, via }: Ride): string {
   return via === null ? destinationName : `${destinationName} ${via}`;
 }
 
@@ -112,7 +112,18 @@ export function describeRide(ride: Ride, arrivalStationName?: string): TrainRowV
   };
 }
 
-export function formatSpokenPlatform({ mode, number }: PlatformView): string {
+export function describeLegRow(ride: Ride, stations: StationMap): TrainRowView {
+  const view = describeRide(ride);
+  const toName =
+    ride.toCrs === null ? ride.destinationName : getShortStationName(stations, ride.toCrs);
+  return {
+    ...view,
+    title: `${getShortStationName(stations, ride.fromCrs)} → ${toName}`,
+    lines: [`${vehicleNames[ride.mode]} to ${formatTerminus(ride)}`, ...view.lines],
+  };
+}
+
+function formatSpokenPlatform({ mode, number }: PlatformView): string {
   return mode === 'train' ? `platform ${number ?? 'not known'}` : mode;
 }
 

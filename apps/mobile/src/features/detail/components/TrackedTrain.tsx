@@ -1,0 +1,25 @@
+import { useDeferredValue } from 'react';
+import { markRideStale } from '@/features/trains';
+import { useNow } from '@/services/clock';
+import { POLL_INTERVAL_MS } from '@/services/polling';
+import type { ServiceState } from '../hooks/useServices';
+import { trackingStore } from '../model/trackingStore';
+import { RidePreview } from './RidePreview';
+import { ServiceProgress } from './ServiceProgress';
+
+export function TrackedTrain({ ride, service, isLive, failure }: ServiceState) {
+  const now = useNow();
+  const trackedAtMs = trackingStore.useValue((tracking) => tracking.trackedAtMs);
+  // A long list of stops renders at low priority, so that it does not stall the glide to Detail.
+  const showsStops = useDeferredValue(service !== undefined, false);
+  if (service && showsStops)
+    return <ServiceProgress ride={ride} service={service} isLive={isLive} />;
+
+  const isRideStale = failure !== null || now - trackedAtMs > POLL_INTERVAL_MS;
+  return (
+    <RidePreview
+      ride={isRideStale ? markRideStale(ride, now) : ride}
+      failure={service ? null : failure}
+    />
+  );
+}
