@@ -67,7 +67,7 @@ function getDataVersion(client: PersistedClient | undefined): string | undefined
   return client?.clientState.queries.map(({ state }) => state.dataUpdatedAt).join();
 }
 
-/** react-query saves on every state change. This persister writes only when the data changed. */
+/** react-query saves on every state change. This persister writes once a refresh, if the data changed. */
 function createPersister(schemas: QuerySchemas): Persister {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
@@ -84,7 +84,10 @@ function createPersister(schemas: QuerySchemas): Persister {
       return client;
     },
     async persistClient(client) {
-      if (getDataVersion(client) === storedVersion) return;
+      const isRefreshing = client.clientState.queries.some(
+        ({ state }) => state.fetchStatus === 'fetching',
+      );
+      if (isRefreshing || getDataVersion(client) === storedVersion) return;
       storedVersion = getDataVersion(client);
       await persister.persistClient(client);
     },

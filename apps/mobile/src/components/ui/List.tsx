@@ -3,6 +3,9 @@ import type { Ref } from 'react';
 import { ListCell } from './ListCell';
 import { useContentPadding } from './Screen';
 
+/** By default the first screenful is drawn two items at a time, with a layout pass for each. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+
 interface ListProps<Item> extends FlashListProps<Item> {
   ref: Ref<FlashListRef<Item>>;
   hasPagerBar?: boolean;
@@ -14,6 +17,7 @@ export function List<Item>({ hasPagerBar = false, ...props }: ListProps<Item>) {
     <FlashList
       CellRendererComponent={ListCell}
       contentContainerStyle={useContentPadding({ hasPagerBar })}
+      overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       {...props}

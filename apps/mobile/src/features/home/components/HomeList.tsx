@@ -4,8 +4,11 @@ import { List, PullToRefresh } from '@/components/ui';
 import { useJourneyStore } from '@/features/journeys';
 import { Tip } from '@/features/tips';
 import { useManualRefresh } from '@/services/refresh';
+import { useHasStarted } from '@/services/startup';
 import type { HomeItem } from '../model/homeItems';
 import { HomeListItem } from './HomeListItem';
+
+const DRAW_DISTANCE = 400;
 
 const renderItem = ({ item }: ListRenderItemInfo<HomeItem>) => <HomeListItem item={item} />;
 const getItemKey = (item: HomeItem) => item.key;
@@ -26,6 +29,7 @@ function chooseTip(items: readonly HomeItem[]): string {
 
 export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] }) {
   const { refreshPage, isRefreshing } = useManualRefresh('home');
+  const hasStarted = useHasStarted();
   const lastSaved = useJourneyStore((state) => state.lastSaved);
   const lastRevealed = useRef(lastSaved);
   const listRef = useRef<FlashListRef<HomeItem>>(null);
@@ -47,6 +51,7 @@ export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] })
       ref={listRef}
       testID="home-list"
       data={items}
+      drawDistance={hasStarted ? DRAW_DISTANCE : 0}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
