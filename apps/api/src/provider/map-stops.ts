@@ -3,7 +3,7 @@ import { EventMapper } from './map-events';
 import { mapReasonCodes } from './map-identity';
 import type { Association, Stop } from './model';
 import type { RawFormation, RawLocation } from './reply-schemas';
-import { hasOccurred } from './stop-event';
+import { hasOccurred, markStopDelayed } from './stop-event';
 
 const REVERSAL_ACTIVITY = 'RM';
 
@@ -57,8 +57,14 @@ function mapDetachedEnd({ detachFront }: RawLocation): Stop['detachedEnd'] {
 export function mapStops(locations: RawLocation[], context: RouteContext): Stop[] {
   const { mode, routeStart, formations, isReverseFormation } = context;
   // Buses and ferries are not tracked, so any live time on them only repeats the schedule.
-  const eventMapper = new EventMapper(routeStart, mode === 'train');
+  const hasLiveTimes = mode === 'train';
+  const eventMapper = new EventMapper(routeStart, hasLiveTimes);
   const lastActualIndex = locations.findLastIndex(({ ata, atd }) => ata ?? atd);
+  // No later time can be forecast while a departure is delayed with no estimate.
+  const delayedIndex = locations.findIndex(
+    ({ departureType, atd, isCancelled }, index) =>
+      departureType === 'Delayed' && !atd && !isCancelled && index >= lastActualIndex,
+  );
   // After a reversal, which end is the front depends on where the passenger boarded.
   const reversalIndex = isReverseFormation ? 0 : locations.findIndex(hasReversal);
 
@@ -67,7 +73,7 @@ export function mapStops(locations: RawLocation[], context: RouteContext): Stop[
     const crs = isPassengerLocation(location) ? (location.crs ?? null) : null;
     const associations = mapAssociations(location);
     if (crs === null && associations.length === 0) return [];
-    return {
+    const stop: Stop = {
       crs,
       locationId: location.tiploc ?? null,
       name: location.locationName ?? crs ?? '',
@@ -81,5 +87,8 @@ export function mapStops(locations: RawLocation[], context: RouteContext): Stop[
       detachedEnd: reversalIndex !== -1 && index >= reversalIndex ? null : mapDetachedEnd(location),
       ...mapReasonCodes(location),
     };
+    return hasLiveTimes && delayedIndex !== -1 && index > delayedIndex
+      ? markStopDelayed(stop)
+      : stop;
   });
 }

@@ -1,4 +1,4 @@
-import type { StopEvent } from './model';
+import type { Stop, StopEvent } from './model';
 
 export function getBestKnownTime({ liveAt, scheduledAt }: StopEvent): number {
   return liveAt ?? scheduledAt;
@@ -11,4 +11,14 @@ export function isLate(event: StopEvent | null | undefined): boolean {
 
 export function hasOccurred(event: StopEvent | null | undefined): boolean {
   return event?.report === 'actual' || event?.report === 'unlogged';
+}
+
+function markEventDelayed(event: StopEvent | null): StopEvent | null {
+  return event && !hasOccurred(event) ? { ...event, liveAt: null, report: 'delayed' } : event;
+}
+
+/** Replaces the forecasts of `stop` with a delay of unknown length. */
+export function markStopDelayed(stop: Stop): Stop {
+  const { arrival, departure } = stop;
+  return { ...stop, arrival: markEventDelayed(arrival), departure: markEventDelayed(departure) };
 }

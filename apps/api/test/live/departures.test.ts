@@ -128,3 +128,22 @@ for (const [query, code, messagePattern] of [
     assert.equal(standIn.getRequestCount(), 0);
   });
 }
+
+for (const after of ['2027-01-12T10:00+01:00', '2027-01-12T09:00Z']) {
+  test(`after=${after} is accepted without seconds`, async (t) => {
+    const trains = createTrainSeries({ first: '08:10', intervalMinutes: 60, count: 2 });
+    const { getBoard } = await startServer(t, { trains });
+
+    const board = await getBoard(`from=RDG&to=PAD&after=${after}`);
+
+    assert.deepEqual(listDepartureTimes(board), ['09:10']);
+  });
+}
+
+test('the error for a malformed after names no other parameter', async (t) => {
+  const { app } = await startServer(t);
+
+  const response = await app.inject('/departures?from=RDG&after=soon');
+
+  assertErrorReply(response, 400, 'invalid_request', /^after: [^;]+$/);
+});

@@ -89,3 +89,68 @@ test('the limit of 12 calls cuts the oldest trains and marks the board truncated
   assert.equal(board.truncated, true);
   assert.equal(listDepartureTimes(board).filter((time) => time >= '07:39').length, 40);
 });
+
+for (const to of ['PAD', 'none']) {
+  test(`earlier to ${to} keeps a late train that is then cancelled`, async (t) => {
+    const trains = [createTrain('a', 'RDG 06:30, PAD 07:00', { delayMinutes: 100 })];
+    const { getBoard, standIn, clock } = await startServer(t, { trains });
+    await getBoard(`from=RDG&to=${to}&earlier=true`);
+    standIn.updateTrain('a', { cancelled: true });
+    clock.advanceMinutes(1);
+
+    const [service] = (await getBoard(`from=RDG&to=${to}&earlier=true`)).services;
+
+    assertFields(service, { stdFrom: '06:30', status: 'cancelled' });
+  });
+}
+
+test('earlier lists the cancelled trains of the last three hours', async (t) => {
+  const series = { first: '04:59', intervalMinutes: 1, count: 2, cancelled: true };
+  const { getBoard } = await startServer(t, { trains: createTrainSeries(series) });
+
+  const board = await getBoard('from=RDG&to=PAD&earlier=true');
+
+  assert.deepEqual(listDepartureTimes(board), ['05:00']);
+});
+
+test('a past cancellation stays listed without a new call for its page', async (t) => {
+  const trains = [createTrain('a', 'RDG 05:30, PAD 06:00', { cancelled: true })];
+  const { getBoard, standIn, clock } = await startServer(t, { trains });
+  await getBoard('from=RDG&to=PAD&earlier=true');
+  clock.advanceMinutes(1);
+  await getBoard('from=RDG&to=PAD');
+  standIn.resetRequests();
+
+  const board = await getBoard('from=RDG&to=PAD&earlier=true');
+
+  assert.deepEqual(listDepartureTimes(board), ['05:30']);
+  assert.equal(standIn.getRequestCount(), 0);
+});
+
+test('a reinstated train replaces its cancellation on a reused page', async (t) => {
+  const trains = [createTrain('a', 'RDG 05:30, PAD 06:00', { cancelled: true })];
+  const { getBoard, standIn, clock } = await startServer(t, { trains });
+  await getBoard('from=RDG&to=none&earlier=true');
+  standIn.updateTrain('a', { cancelled: false, delayMinutes: 160 });
+  clock.advanceMinutes(1);
+
+  const { services } = await getBoard('from=RDG&to=none&earlier=true');
+
+  assert.deepEqual(
+    services.map(({ etdFrom }) => etdFrom),
+    ['08:10'],
+  );
+});
+
+test("a cancelled train's other portion is not loaded", async (t) => {
+  const trains = [
+    createTrain('main', 'RDG 07:00, SLO 07:15, PAD 07:40', { cancelled: true }),
+    createTrain('portion', 'SLO 07:20, WNC 07:26', { cancelled: true, dividesFrom: 'main' }),
+  ];
+  const { getBoard, standIn } = await startServer(t, { trains });
+
+  const board = await getBoard('from=RDG&to=WNC&earlier=true');
+
+  assert.deepEqual(listDepartureTimes(board), ['07:00']);
+  assert.equal(standIn.getRequestCount('service'), 0);
+});

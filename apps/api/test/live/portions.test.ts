@@ -132,3 +132,31 @@ test('the train that a portion joins keeps its own route', async (t) => {
 
   assert.deepEqual(listCodes(await getService('main', 'to=LIT')), ['EBN', 'HHE', 'ECR', 'VIC']);
 });
+
+for (const delay of [{ delayMinutes: 20 }, { delayUnknown: true }]) {
+  test(`a portion with ${JSON.stringify(delay)} is not on time beyond its join`, async (t) => {
+    const trains = [
+      createTrain('main', 'RDG 08:10, SLO 08:25, PAD 08:45'),
+      createTrain('portion', 'WNC 08:12, SLO 08:20', { joins: 'main', ...delay }),
+    ];
+    const { getBoard, getService } = await startServer(t, { trains });
+
+    const [row] = (await getBoard('from=WNC&to=PAD')).services;
+    const { callingPoints } = await getService('portion', 'to=PAD');
+
+    assert.deepEqual([row.etaTo, callingPoints.at(-1).expected], ['Delayed', 'Delayed']);
+  });
+}
+
+test('earlier is truncated when the train that a portion joined fails to load', async (t) => {
+  const trains = [
+    createTrain('main', 'RDG 07:00, SLO 07:25, PAD 07:45'),
+    createTrain('portion', 'WNC 07:12, SLO 07:20', { joins: 'main' }),
+  ];
+  const { getBoard, standIn } = await startServer(t, { trains });
+  standIn.setFault({ product: 'service', status: 503 });
+
+  const board = await getBoard('from=WNC&to=none&earlier=true');
+
+  assert.equal(board.truncated, true);
+});

@@ -159,3 +159,27 @@ test('a service that the provider loses is served stale, not as unknown', async 
 
   assert.deepEqual(await getService('a'), { ...freshService, stale: true });
 });
+
+test('a late train whose final arrival is unreported does not expire on arrival', async (t) => {
+  const options = { delayMinutes: 45, unreportedStops: ['PAD'] };
+  const trains = [createTrain('a', 'RDG 06:40, SLO 06:55, PAD 07:10', options)];
+  const { getService } = await startServer(t, { trains });
+
+  const service = await getService('a');
+
+  assertFields(service, { state: 'tracking', finalArrival: '2027-01-12T07:55:00+00:00' });
+});
+
+test('no later stop is on time while the train is delayed with no estimate', async (t) => {
+  const { app, standIn } = await startServer(t);
+  const service = createService();
+  service.locations[1].departureType = 'Delayed';
+  standIn.setFault({ product: 'service', body: JSON.stringify(service) });
+
+  const { callingPoints } = (await app.inject(`/service/${service.rid}`)).json();
+
+  assert.deepEqual(
+    callingPoints.map(({ expected }) => expected),
+    ['On time', 'Delayed', 'Delayed'],
+  );
+});

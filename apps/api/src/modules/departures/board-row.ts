@@ -33,13 +33,14 @@ export function haveAllPortionsExpired(row: BoardRow, now: number): boolean {
   return hasExpired(stops, hasPortions ? now - MAX_PORTION_OVERRUN_MS : now);
 }
 
-/** Returns each call once, preferring the first copy with calling points. */
+/** Returns each call once: its first copy with calling points, or else its first copy. */
 export function deduplicateRows(rows: BoardRow[]): BoardRow[] {
   const rowsByCall = new Map<string, BoardRow>();
   for (const row of rows) {
     // A circular service calls at the source twice under one serviceId.
     const key = [row.serviceId, getScheduledDeparture(row)].join();
-    if (!rowsByCall.get(key)?.laterStops) rowsByCall.set(key, row);
+    const keptRow = rowsByCall.get(key);
+    if (!keptRow || (row.laterStops && !keptRow.laterStops)) rowsByCall.set(key, row);
   }
   return [...rowsByCall.values()];
 }

@@ -24,10 +24,10 @@ interface ResolveContext {
   now: number;
 }
 
+const NULL_LOADER: ServiceLoader = { loadService: () => Promise.resolve(undefined) };
+
 async function loadStops(row: BoardRow, loader: ServiceLoader): Promise<Stop[] | undefined> {
   if (row.laterStops) return listStops(row);
-  // Nobody needs the arrival of a cancelled train enough to spend a call on it.
-  if (row.source.isCancelled) return undefined;
   const stops = (await loader.loadService(row.serviceId))?.stops ?? [];
   const sourceIndex = stops.findIndex(
     ({ crs, departure }) =>
@@ -37,10 +37,11 @@ async function loadStops(row: BoardRow, loader: ServiceLoader): Promise<Stop[] |
 }
 
 /** Returns null when passengers on `row` cannot alight at the requested destination. */
-async function resolveDeparture(
-  row: BoardRow,
-  { request: { toCrs, includesEarlier }, loader, now }: ResolveContext,
-): Promise<Departure | null> {
+async function resolveDeparture(row: BoardRow, context: ResolveContext): Promise<Departure | null> {
+  const { request, now } = context;
+  const { toCrs, includesEarlier } = request;
+  // The arrival of a cancelled train is not worth a provider call.
+  const loader = row.source.isCancelled ? NULL_LOADER : context.loader;
   const unresolved = { row, ride: createRide(listStops(row)), destination: undefined };
   let ride = unresolved.ride;
   if (toCrs !== null) {

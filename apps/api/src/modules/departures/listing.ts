@@ -1,9 +1,14 @@
+import { HOUR_MS } from '../../common/instants';
 import type { BoardRow } from '../../provider/model';
 import { getBestKnownTime } from '../../provider/stop-event';
 import { getFinalArrival, hasExpired, SERVICE_RETENTION_MS } from '../service/progress';
+import { findFinalJoin } from '../service/ride';
 import { getListingStart, getUpcomingSpan, type BoardRequest } from './board-request';
-import { hasDeparted, haveAllPortionsExpired } from './board-row';
+import { getScheduledDeparture, hasDeparted, haveAllPortionsExpired } from './board-row';
 import { isCancelledForJourney, type Departure } from './departure';
+
+/** A cancellation erases a late train's estimate, so only the app knows how long to show it. */
+const EARLIER_CANCELLATION_MS = 3 * HOUR_MS;
 
 function getLatestDeparture({ source: { departure } }: BoardRow): number {
   return Math.max(departure.scheduledAt, getBestKnownTime(departure));
@@ -14,8 +19,9 @@ export function mayBeListed(row: BoardRow, request: BoardRequest, now: number): 
   const { departure, isCancelled } = row.source;
   if (departure.report === 'delayed' && !isCancelled && !hasDeparted(row, now)) return true;
   if (getLatestDeparture(row) >= getListingStart(request, now)) return true;
-  if (isCancelled || request.after !== null) return false;
-  return request.includesEarlier && !haveAllPortionsExpired(row, now);
+  if (!request.includesEarlier || request.after !== null) return false;
+  if (isCancelled) return now - getScheduledDeparture(row) <= EARLIER_CANCELLATION_MS;
+  return !haveAllPortionsExpired(row, now);
 }
 
 /** Decides for a row that passed `mayBeListed`. */
@@ -33,8 +39,10 @@ export function isListed(departure: Departure, request: BoardRequest, now: numbe
 
 /** True when the board needed this row's calling points and could not load them. */
 export function isMissingStops(departure: Departure, request: BoardRequest, now: number): boolean {
-  const { row, destination } = departure;
+  const { row, ride, destination } = departure;
   if (isCancelledForJourney(departure)) return false;
   if (!hasDeparted(row, now)) return request.toCrs !== null && !destination;
-  return request.includesEarlier && !(request.toCrs === null ? row.laterStops : destination);
+  if (!request.includesEarlier) return false;
+  const hasUnloadedJoin = findFinalJoin(ride) !== undefined;
+  return hasUnloadedJoin || !(request.toCrs === null ? row.laterStops : destination);
 }

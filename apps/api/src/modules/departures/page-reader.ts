@@ -9,6 +9,12 @@ const EMPTY_PAGE_MAX_AGE_MS = 5 * MS_PER_MINUTE;
 
 export type RowPredicate = (row: BoardRow) => boolean;
 
+/** Keeps only the cancelled rows, without their calling points. */
+function omitLiveTimes(page: BoardPage): BoardPage {
+  const cancelledRows = page.rows.filter(({ source }) => source.isCancelled);
+  return { ...page, rows: cancelledRows.map((row) => ({ ...row, laterStops: null })) };
+}
+
 /** Reads up to `maxPageCount` distinct pages for one board. */
 export class PageReader {
   private readonly pagesByKey = new Map<string, Promise<BoardPage | undefined>>();
@@ -39,6 +45,6 @@ export class PageReader {
     const isFresh = this.store.findCachedPage(query, LIVE_MAX_AGE_MS) !== undefined;
     const cachedPage = this.store.findCachedPage(query, EMPTY_PAGE_MAX_AGE_MS);
     const isKnownEmpty = cachedPage?.unreadableRowCount === 0 && !cachedPage.rows.some(isRelevant);
-    return isKnownEmpty && !isFresh ? { ...cachedPage, rows: [] } : this.loader.loadPage(query);
+    return isKnownEmpty && !isFresh ? omitLiveTimes(cachedPage) : this.loader.loadPage(query);
   }
 }

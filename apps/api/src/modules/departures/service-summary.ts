@@ -16,14 +16,6 @@ interface SummaryContext {
   now: number;
 }
 
-/** An arrival cannot be forecast while nobody knows when the train will leave. */
-function getArrival({ row: { source }, destination }: Departure) {
-  if (!destination?.arrival) return undefined;
-  const isHeld = source.departure.report === 'delayed' && !source.isPassed;
-  if (!isHeld) return destination.arrival;
-  return { ...destination.arrival, liveAt: null, report: 'delayed' } as const;
-}
-
 function getStatus(departure: Departure, now: number): ServiceSummary['status'] {
   if (isCancelledForJourney(departure)) return 'cancelled';
   if (hasDeparted(departure.row, now)) return 'departed';
@@ -45,7 +37,7 @@ export function toServiceSummary(
   const { row, ride, destination } = departure;
   const isCancelled = isCancelledForJourney(departure);
   const departureTime = toCallTime(row.source.departure, { isCancelled });
-  const arrival = getArrival(departure);
+  const arrival = destination?.arrival;
   const arrivalTime = arrival && toCallTime(arrival, { isCancelled });
   const isOwnPortionKnown = toCrs === null || destination !== undefined;
   const finalArrival = isOwnPortionKnown ? getFinalArrival(ride.stops) : null;

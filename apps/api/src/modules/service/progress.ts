@@ -21,9 +21,19 @@ export function findTerminus(stops: Stop[]): PassengerStop | undefined {
   return listEffectiveStops(stops).at(-1);
 }
 
+function getLastReportedDelayMs(stops: Stop[]): number {
+  const event = stops
+    .flatMap(({ arrival, departure }) => [arrival, departure])
+    .findLast((candidate) => candidate?.report === 'actual');
+  return event ? Math.max(0, getBestKnownTime(event) - event.scheduledAt) : 0;
+}
+
 export function getFinalArrival(stops: Stop[]): number | null {
   const arrival = findTerminus(stops)?.arrival;
-  return arrival ? getBestKnownTime(arrival) : null;
+  if (!arrival) return null;
+  // By its schedule alone, a late train would expire as soon as it arrived unlogged.
+  if (arrival.report === 'unlogged') return arrival.scheduledAt + getLastReportedDelayMs(stops);
+  return getBestKnownTime(arrival);
 }
 
 /** A train can be held long past a final arrival that the provider has stopped updating. */

@@ -1,5 +1,6 @@
 import type { Portion } from '@rightaway/shared';
 import type { Association, Service, Stop } from '../../provider/model';
+import { getBestKnownTime, markStopDelayed } from '../../provider/stop-event';
 import { findTerminus } from './progress';
 
 /** The most divides and joins that one ride passes through. Also ends circular associations. */
@@ -46,6 +47,12 @@ function listOnwardTransfers({ stops, transfers }: Ride): Transfer[] {
   );
 }
 
+/** True when the passenger's carriages are not expected in time for the forecast departure. */
+function isLateForTransfer({ arrival }: Stop, { departure, isPassed }: Stop): boolean {
+  if (!arrival || !departure || isPassed) return false;
+  return arrival.report === 'delayed' || getBestKnownTime(arrival) > getBestKnownTime(departure);
+}
+
 async function followTransfer(ride: Ride, transfer: Transfer, loader: ServiceLoader) {
   const { stopIndex, association } = transfer;
   const arrivalStop = ride.stops[stopIndex];
@@ -56,8 +63,10 @@ async function followTransfer(ride: Ride, transfer: Transfer, loader: ServiceLoa
 
   // The other service may still run, but this passenger's carriages will not be part of it.
   const isBroken = association.isCancelled || arrivalStop.isCancelled;
-  const onwardStops = stops.slice(departureIndex + 1);
-  const { departure, isPassed, carriages } = departureStop;
+  const isDelayed = isLateForTransfer(arrivalStop, departureStop);
+  const applyDelay = (stop: Stop) => (isDelayed ? markStopDelayed(stop) : stop);
+  const onwardStops = stops.slice(departureIndex + 1).map(applyDelay);
+  const { departure, isPassed, carriages } = applyDelay(departureStop);
   const remainingStops = isBroken
     ? [arrivalStop, ...onwardStops.map((stop) => ({ ...stop, isCancelled: true }))]
     : [{ ...arrivalStop, departure, isPassed, carriages }, ...onwardStops];
