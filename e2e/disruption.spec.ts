@@ -202,6 +202,24 @@ test('a platform that changed since it was last seen is marked', async ({ launch
   await expect(app.entries).toHaveText([/Platform changed from 14.*Plat15/]);
 });
 
+test('Detail marks a change of a platform that was announced after the tap', async ({
+  launchApp,
+}) => {
+  const app = await launchApp({
+    trains: [createStopper({ platformHidden: true })],
+    journeys: [toWork],
+  });
+  await app.trackTrain('08:10');
+  app.standIn.updateTrain('stopper', { platformHidden: false });
+  await app.advanceMinutes(1);
+  await expect(app.stops.first()).toContainText('Plat14');
+
+  app.standIn.updateTrain('stopper', { platforms: { RDG: '15' } });
+  await app.advanceMinutes(1);
+
+  await expect(app.stops.first()).toContainText('Platform changed from 14');
+});
+
 test('a station notice shows once, as plain text', async ({ launchApp }) => {
   const app = await launchApp({
     trains: paddingtonTrains,

@@ -54,6 +54,12 @@ test('a recent station is offered first, before typing', async ({ launchApp }) =
   await expect(app.getButton(/, [A-Z]{3}$/).first()).toHaveAccessibleName('Twyford, TWY');
 });
 
+test('the picker’s address alone opens Home', async ({ launchApp }) => {
+  const app = await launchApp({ path: '/stations' });
+
+  await app.expectPage('Home');
+});
+
 test('Save is blocked, with the reason, when two legs do not meet', async ({ launchApp }) => {
   const app = await launchApp({ path: '/journey/new?legs=TWY-RDG_DID-OXF' });
 

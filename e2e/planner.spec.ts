@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { oxfordTrains } from './support/scenarios';
 
 async function openPlanner(launchApp, fromCrs, toCrs, options = { trains: oxfordTrains }) {
-  const planner = { fromCrs, toCrs, when: null, arriveBy: false };
+  const planner = { fromCrs, toCrs, dateTime: null, arriveBy: false };
   const app = await launchApp({ ...options, records: { planner }, path: '/planner' });
   await app.waitForTimetable();
   return app;

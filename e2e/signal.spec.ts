@@ -165,6 +165,19 @@ test('a late reply for one train does not replace another train’s Detail', asy
   await expect(app.stops).toHaveText([/08:45/, /09:10/]);
 });
 
+test('offline, Home has the delay that only Detail had fetched', async ({ launchApp }) => {
+  const app = await launchApp(commute);
+  await app.trackTrain('08:02');
+  app.standIn.updateTrain('0802', { delayMinutes: 25, delayFrom: 'PAD' });
+  await app.advanceMinutes(30);
+  await expect(app.screen).toContainText('25 min late');
+
+  await app.setSignal(false);
+  await app.openPage('Home');
+
+  await expect(app.entries.first()).toContainText(/Left 08:02.*Arr 08:52/);
+});
+
 test('Detail polls while Home is off screen, and Home does not', async ({ launchApp }) => {
   const app = await launchApp(commute);
   await app.trackTrain('08:45');

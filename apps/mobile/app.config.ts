@@ -1,7 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
-if (!/^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set to the http(s) URL of the Rightaway server.');
+// Phones block plain HTTP to public hosts, so it is accepted only for a development machine.
+const API_URL_PATTERN = /^(https:\/\/\S+|http:\/\/([\w.-]*localhost|[\d.]+)(:\d+)?\/?)$/;
+
+if (!API_URL_PATTERN.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error(
+    'EXPO_PUBLIC_API_URL must be set to the https URL of the Rightaway server. http is accepted for localhost or an IP address.',
+  );
 }
 
 const APPLICATION_ID = 'uk.rightaway.app';

@@ -45,6 +45,8 @@ export async function createDriver({ page, clock, standIn, api }) {
       handleRoute = handler;
     },
     async advanceMinutes(minutes) {
+      // Short timers, such as a page turn's, must not fire together with the poll.
+      await page.clock.runFor(300);
       clock.advanceMinutes(minutes);
       await page.clock.fastForward(minutes * 60_000);
     },

@@ -87,7 +87,7 @@ const createPlanner = (fromCrs, toCrs, options) => ({
   ...options,
   path: '/planner',
   records: {
-    planner: { fromCrs, toCrs, when: { date: '2027-01-16', time: '09:00' }, arriveBy: false },
+    planner: { fromCrs, toCrs, dateTime: { date: '2027-01-16', time: '09:00' }, arriveBy: false },
   },
 });
 

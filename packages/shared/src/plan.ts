@@ -10,11 +10,20 @@ export const crsInputSchema = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'must be a three-letter station code');
 
+// With an offset, zod's default precision requires seconds.
+export const dateTimeInputSchema = z.union(
+  [
+    z.iso.datetime({ offset: true, local: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ],
+  { error: 'must be an ISO 8601 datetime' },
+);
+
 export const planRequestSchema = z.object({
   fromCrs: crsInputSchema,
   toCrs: crsInputSchema,
   /** UK time when it has no offset. */
-  dateTime: z.iso.datetime({ offset: true, local: true }),
+  dateTime: dateTimeInputSchema,
   arriveBy: z.boolean().default(false),
 });
 

@@ -16,7 +16,8 @@ export type Station = z.infer<typeof stationSchema>;
 /** Codes and names only. `/stations` overlays the timetable's sizes and change times. */
 export const bundledStations: readonly Station[] = stationRecords.map((record) => ({
   crs: record.crsCode,
-  name: record.stationName,
+  // The source capitalises joining words, as in "Henley-On-Thames".
+  name: record.stationName.replace(/-\w+(?=-)/g, (word) => word.toLowerCase()),
   isMajor: false,
   interchangeMinutes: DEFAULT_INTERCHANGE_MINUTES,
 }));

@@ -50,6 +50,13 @@ test('lower-case and padded station codes are accepted', async () => {
   assert.deepEqual(await planRoutes({ fromCrs: ' rdg', toCrs: 'Pad ' }), await planRoutes());
 });
 
+test('a dateTime with an offset needs no seconds', async () => {
+  assert.equal(
+    await getFirstDeparture({ dateTime: '2027-01-12T08:30+01:00' }),
+    '2027-01-12T08:00:00+00:00',
+  );
+});
+
 test('a known station that the timetable lacks has no routes', async () => {
   assert.deepEqual(await planRoutes({ toCrs: 'PNZ' }), []);
 });

@@ -6,7 +6,7 @@ import {
   stationSchema,
   trackedServiceSchema,
 } from '@rightaway/shared';
-import { AxiosError, create } from 'axios';
+import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 import { setOffline } from './connectivity';
 import { RailApiError, type FailureKind, type RailApi } from './railApi';
@@ -24,9 +24,11 @@ const failureKindByStatus: Partial<Record<number, FailureKind>> = {
   504: 'timeout',
 };
 
-function convertError(error: AxiosError): Error {
+function convertError(error: AxiosError, elapsedMs: number): Error {
   if (error.code === AxiosError.ERR_CANCELED) return error;
-  if (error.code === AxiosError.ETIMEDOUT) return new RailApiError('timeout');
+  // Android reports a timeout as a network error, so the elapsed time is checked too.
+  if (error.code === AxiosError.ETIMEDOUT || elapsedMs >= REQUEST_TIMEOUT_MS)
+    return new RailApiError('timeout');
   setOffline(!error.response);
   if (!error.response) return new RailApiError('offline');
   return new RailApiError(
@@ -48,13 +50,15 @@ export function createHttpRailApi(baseURL: string | undefined): RailApi {
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
-  client.interceptors.response.use(
-    (response) => {
-      setOffline(false);
-      return response;
-    },
-    (error: AxiosError) => Promise.reject(convertError(error)),
-  );
+
+  async function sendRequest(config: AxiosRequestConfig) {
+    const startMs = performance.now();
+    const response = await client.request<unknown>(config).catch((error: unknown) => {
+      throw isAxiosError(error) ? convertError(error, performance.now() - startMs) : error;
+    });
+    setOffline(false);
+    return response;
+  }
 
   let nextBoardSlot = Promise.resolve();
   function waitForBoardSlot(): Promise<void> {
@@ -69,16 +73,17 @@ export function createHttpRailApi(baseURL: string | undefined): RailApi {
     async getDepartures({ fromCrs, toCrs, after, until, earlier }, signal) {
       await waitForBoardSlot();
       const params = { from: fromCrs, to: toCrs ?? 'none', after, until, earlier: earlier || null };
-      const response = await client.get('/departures', { params, signal });
+      const response = await sendRequest({ url: '/departures', params, signal });
       return parseBody(departureBoardSchema, response.data);
     },
     async getService(serviceId, toCrs, signal) {
-      const path = `/service/${encodeURIComponent(serviceId)}`;
-      const response = await client.get(path, { params: { to: toCrs }, signal });
+      const url = `/service/${encodeURIComponent(serviceId)}`;
+      const response = await sendRequest({ url, params: { to: toCrs }, signal });
       return parseBody(trackedServiceSchema, response.data);
     },
     async getStations(knownEtag) {
-      const response = await client.get('/stations', {
+      const response = await sendRequest({
+        url: '/stations',
         headers: { 'If-None-Match': knownEtag },
         validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
       });
@@ -90,15 +95,15 @@ export function createHttpRailApi(baseURL: string | undefined): RailApi {
       };
     },
     async planRoutes(request) {
-      const response = await client.post('/plan', request);
+      const response = await sendRequest({ url: '/plan', method: 'post', data: request });
       return parseBody(plannedRouteSchema.array(), response.data);
     },
     async getReadiness() {
-      const response = await client.get('/ready');
+      const response = await sendRequest({ url: '/ready' });
       return parseBody(readinessSchema, response.data);
     },
     async checkHealth() {
-      await client.get('/health');
+      await sendRequest({ url: '/health' });
     },
   };
 }

@@ -10,7 +10,7 @@ import {
 } from '../support/builders';
 
 const NOW = toEpochMs('08:00');
-const buildDemand = (...legs) => ({
+const buildOpenJourney = (...legs) => ({
   journey: { legs: buildLegs(...legs) },
   showsEarlier: false,
   tracked: null,
@@ -20,17 +20,23 @@ const mergeReplies = (...replies) =>
 const getLongRides = () => [buildRide('long', 'KGX 08:30', 'EDB 13:00')];
 
 test('a 3×3 leg makes nine requests', () => {
-  expect(planBoardRequests([buildDemand('RDG,TWY,MAI>PAD,EAL,SLO')], () => null, NOW)).toHaveLength(
-    9,
-  );
+  expect(
+    planBoardRequests([buildOpenJourney('RDG,TWY,MAI>PAD,EAL,SLO')], () => null, NOW),
+  ).toHaveLength(9);
 });
 
 test('a later leg waits for the previous leg’s rides', () => {
-  expect(planBoardRequests([buildDemand('KGX>EDB', 'EDB>DEE')], () => null, NOW)).toHaveLength(1);
+  expect(planBoardRequests([buildOpenJourney('KGX>EDB', 'EDB>DEE')], () => null, NOW)).toHaveLength(
+    1,
+  );
 });
 
 test('a later leg is requested for the hours in which the traveller gets there', () => {
-  const [, request] = planBoardRequests([buildDemand('KGX>EDB', 'EDB>DEE')], getLongRides, NOW);
+  const [, request] = planBoardRequests(
+    [buildOpenJourney('KGX>EDB', 'EDB>DEE')],
+    getLongRides,
+    NOW,
+  );
   expect(createDeparturesRequest(request, undefined, NOW)).toMatchObject({
     after: '2027-01-12T11:45:00.000Z',
     until: '2027-01-12T16:30:00.000Z',
@@ -39,7 +45,7 @@ test('a later leg is requested for the hours in which the traveller gets there',
 
 test('a pair that two journeys need at different hours is one request that spans both', () => {
   const requests = planBoardRequests(
-    [buildDemand('EDB>DEE'), buildDemand('KGX>EDB', 'EDB>DEE')],
+    [buildOpenJourney('EDB>DEE'), buildOpenJourney('KGX>EDB', 'EDB>DEE')],
     getLongRides,
     NOW,
   );
@@ -63,6 +69,16 @@ test('an older reply does not overwrite a newer one', () => {
     buildReply([buildSummary('train', 'RDG 08:10', 'PAD 08:40')], '08:00'),
   );
   expect(board.rides[0].etdFrom).toBe('08:15');
+});
+
+test('an older reply adds only the rides outside the cached span', () => {
+  const olderServices = [
+    buildSummary('departed', 'RDG 07:50', 'PAD 08:20', { status: 'departed' }),
+    buildSummary('justLeft', 'RDG 08:01', 'PAD 08:30'),
+    buildSummary('hoursAhead', 'RDG 11:00', 'PAD 11:30'),
+  ];
+  const board = mergeReplies(buildReply([], '08:02'), buildReply(olderServices, '08:01'));
+  expect(board.rides.map(({ serviceId }) => serviceId)).toEqual(['departed', 'hoursAhead']);
 });
 
 test('a cancelled train that the provider drops stays on the board', () => {

@@ -78,6 +78,17 @@ test('a train whose arrival was not loaded does not displace one that is known t
   expect(listIds(card.current)).toEqual(['first 08:30', 'first unloaded']);
 });
 
+test('a late train whose arrival is not reported has an unknown margin', () => {
+  const card = buildCard(TWO_LEGS, [
+    buildSummary('first', 'TWY 08:05 08:15', 'RDG 08:20 No report'),
+    buildOnward('08:30'),
+  ]);
+  expect(describeFirstChange(card).margin).toMatchObject({
+    label: 'Time to change unknown',
+    tone: 'neutral',
+  });
+});
+
 test('the countdown skips a red option', () => {
   const fast = buildSummary('fast', 'TWY 08:07', 'RDG 08:12');
   expect(buildCard(TWO_LEGS, [first, fast, buildOnward('08:18')]).countdown.label).toBe(
@@ -119,7 +130,7 @@ test('the tracked option stays when a better green one appears', () => {
     buildRide('08:40', 'RDG 08:40', 'OXF 09:40'),
   ];
   const card = buildCard(TWO_LEGS, [first, buildOnward('08:30'), buildOnward('08:40')], {
-    tracked: { rides, serviceId: '08:40' },
+    tracked: { rides, serviceId: '08:40', fetchTimes: [] },
   });
   expect(listIds(card.current)).toEqual(['first 08:30', 'first 08:40']);
 });

@@ -2,7 +2,7 @@ import { isPastRetention } from '@/features/detail/model/expiry';
 import { describeRunningState, formatHeadline } from '@/features/detail/model/progress';
 import { describeStops } from '@/features/detail/model/stopView';
 import { findUserStops, updateRide } from '@/features/detail/model/userStops';
-import { buildRide, buildService, toEpochMs } from '../support/builders';
+import { buildRide, buildService, toDateTime, toEpochMs } from '../support/builders';
 
 const ride = buildRide('train', 'RDG 08:02', 'PAD 08:27');
 
@@ -42,9 +42,9 @@ test('on a loop, the user’s stops are the calls of the tapped ride', () => {
     'RDG 08:02',
     'PAD 08:27',
   ]);
-  expect(describeStops(service, ride, true).map(({ action }) => action)).toEqual([
-    null,
-    null,
+  expect(describeStops(service, ride, true).map(({ badges }) => badges[0]?.label)).toEqual([
+    undefined,
+    undefined,
     'Get on',
     'Get off',
   ]);
@@ -65,4 +65,31 @@ test.each([
 ])('at %s the retention of a train delayed to 08:40 has ended: %s', (time, expected) => {
   const service = buildService(['RDG 08:02, passed', 'PAD 08:27 08:40']);
   expect(isPastRetention(ride, service, toEpochMs(time))).toBe(expected);
+});
+
+describe('a train cut short at the boarding station', () => {
+  const service = buildService(['SWI 07:29, passed', 'RDG 08:02']);
+  const blankRide = buildRide('train', 'RDG 08:02', null);
+
+  test('is not "On time"', () => {
+    const userStops = findUserStops(blankRide, service.callingPoints);
+    expect(describeRunningState(service, userStops, true)).toEqual({
+      label: 'Terminates at Reading',
+      tone: 'red',
+    });
+  });
+
+  test('does not say "Get on"', () => {
+    expect(describeStops(service, blankRide, true)[1]).toMatchObject({
+      status: { label: 'Terminates here' },
+      badges: [{ label: 'Your stop' }],
+    });
+  });
+});
+
+test('a failed refresh does not expire a train that was just seen "Delayed"', () => {
+  const service = buildService(['RDG 08:02, passed', 'PAD 08:27 Delayed'], {
+    fetchedAt: toDateTime('09:05'),
+  });
+  expect(isPastRetention(ride, service, toEpochMs('09:06'))).toBe(false);
 });

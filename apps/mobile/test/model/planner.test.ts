@@ -7,7 +7,7 @@ import {
 import { convertToLegs, listRouteLabels } from '@/features/planner/model/routeView';
 import { toDateTime, toEpochMs } from '../support/builders';
 
-const form = { fromCrs: 'RDG', toCrs: 'CBG', when: null, arriveBy: false };
+const form = { fromCrs: 'RDG', toCrs: 'CBG', dateTime: null, arriveBy: false };
 
 test.each([
   ['2027-01-12', '07:59', TIME_IN_PAST],
@@ -15,9 +15,9 @@ test.each([
   ['2027-04-12', '23:59', undefined],
   ['2027-04-13', '00:00', DATE_TOO_FAR],
 ])('at 08:00 on 12 January, %s %s has the error: %s', (date, time, expected) => {
-  expect(validatePlannerForm({ ...form, when: { date, time } }, toEpochMs('08:00')).when).toBe(
-    expected,
-  );
+  expect(
+    validatePlannerForm({ ...form, dateTime: { date, time } }, toEpochMs('08:00')).dateTime,
+  ).toBe(expected);
 });
 
 test('a time left at "now" is the time of the search', () => {

@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { AppState, DeviceEventEmitter, Platform, RefreshControl, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Platform,
+  RefreshControl,
+  StyleSheet,
+} from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { advanceTime, renderApp, SAFE_AREA_INSETS } from '../support/renderApp';
 
@@ -56,6 +63,17 @@ test('the station picker returns a station to the editor', async () => {
   fireEvent.press(await screen.findByLabelText('London Kings Cross, KGX'));
 
   expect(await screen.findByLabelText('Remove London Kings Cross')).toBeOnTheScreen();
+});
+
+test('a blocked Save is announced to the screen reader', async () => {
+  await renderApp('/journey/new');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await advanceTime(100);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Add the station you leave from.',
+  );
 });
 
 test('the native pager turns the page with one haptic', async () => {

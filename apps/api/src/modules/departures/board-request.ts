@@ -1,6 +1,7 @@
 import {
   CANCELLED_RETENTION_MINUTES,
   crsInputSchema,
+  dateTimeInputSchema,
   DEFAULT_BOARD_SPAN_MINUTES,
   MAX_BOARD_OFFSET_MINUTES,
   MS_PER_MINUTE,
@@ -13,20 +14,11 @@ import { destinationParameterSchema } from '../service/destination-parameter';
 
 const DEFAULT_SPAN_MS = DEFAULT_BOARD_SPAN_MINUTES * MS_PER_MINUTE;
 
-// With an offset, zod's default precision requires seconds.
-const dateTimeSchema = z.union(
-  [
-    z.iso.datetime({ offset: true, local: true }),
-    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
-  ],
-  { error: 'must be an ISO 8601 datetime' },
-);
-
 const instantSchema = z
   .string()
   // An unescaped "+" in a query string arrives as a space.
   .transform((text) => text.trim().replace(/ (?=\d\d:\d\d$)/, '+'))
-  .pipe(dateTimeSchema)
+  .pipe(dateTimeInputSchema)
   .transform(parseLondonDateTime);
 
 export const boardQuerySchema = z

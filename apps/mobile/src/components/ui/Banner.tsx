@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { radii, sizes, spacing, tones, useColors, type Tone } from '@/theme';
+import { useAnnouncement } from './announcement';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ interface BannerProps extends Pick<ViewProps, 'role' | 'aria-label' | 'style'> {
 export function Banner({ tone, icon, title, message, action, style, ...props }: BannerProps) {
   const { text, background } = tones[tone];
   const backgroundColor = useColors()[background];
+  useAnnouncement(props.role === 'alert' || props.role === 'status' ? title : undefined);
   return (
     <Row style={[styles.banner, { backgroundColor }, style]} {...props}>
       <Icon name={icon} color={text} />

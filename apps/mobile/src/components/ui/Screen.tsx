@@ -1,6 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ComponentProps, PropsWithChildren, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing, useColors, useTheme } from '@/theme';
 
@@ -20,6 +27,11 @@ export function Screen({ children }: PropsWithChildren) {
       </KeyboardAvoidingView>
     </LinearGradient>
   );
+}
+
+/** Floats its children over the bottom of the column. */
+export function BottomOverlay({ style, ...props }: ViewProps) {
+  return <View style={[styles.overlay, style]} {...props} />;
 }
 
 /** Returns the padding that keeps scrolled content clear of the home indicator and pager bar. */
@@ -58,6 +70,15 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     borderTopLeftRadius: radii.field,
     borderTopRightRadius: radii.field,
+  },
+  overlay: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxColumnWidth,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
   },
   content: { flexGrow: 1, gap: spacing.md },
 });

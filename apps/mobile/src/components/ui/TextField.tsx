@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import {
   createThemedStyles,
@@ -9,12 +9,12 @@ import {
   useColors,
   useTextStyle,
 } from '@/theme';
+import { useAnnouncement } from './announcement';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
-  ref?: Ref<TextInput>;
   label: string;
   /** Replaces the visible label. Screen readers still announce the label. */
   icon?: IconName;
@@ -52,9 +52,10 @@ export function TextField({ label, icon, trailing, ...props }: TextFieldProps) {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <Row role="alert" aria-live="assertive" gap="xs" align="flex-start">
+    <Row role="alert" gap="xs" align="flex-start">
       <Icon name="alert-circle" size={17} color="red" />
       <Text variant="label" color="red" shrink>
         {message}

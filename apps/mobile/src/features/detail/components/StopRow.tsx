@@ -14,14 +14,13 @@ interface StopRowProps extends Pick<ViewProps, 'onLayout'> {
 
 export function StopRow({ stop, onLayout, ...railProps }: StopRowProps) {
   const { isCompact } = useTheme();
-  const { name, status, action, isCancelled, progress } = stop;
+  const { name, status, badges, isCancelled, progress } = stop;
   const isMuted = isCancelled || progress === 'beyond' || progress === 'leaving';
   const time = (
     <Text variant="timeSmall" color={isMuted ? 'textCaption' : 'text'} isStruck={isCancelled}>
       {stop.time}
     </Text>
   );
-  const actionLabel = action && isCancelled ? 'Your stop' : action;
   return (
     <Row
       accessible
@@ -29,8 +28,7 @@ export function StopRow({ stop, onLayout, ...railProps }: StopRowProps) {
       aria-label={formatSpokenRow({
         ...stop,
         title: name,
-        lines: actionLabel ? [actionLabel] : [],
-        badges: [],
+        lines: [],
       })}
       // The marker between two stops overlaps the next row.
       style={progress === 'leaving' && { zIndex: 1 }}
@@ -55,7 +53,9 @@ export function StopRow({ stop, onLayout, ...railProps }: StopRowProps) {
           >
             {status.label}
           </Text>
-          {actionLabel && <Pill label={actionLabel} isSmall />}
+          {badges.map((badge) => (
+            <Pill key={badge.label} isSmall {...badge} />
+          ))}
         </Row>
       </Column>
       <PlatformBadge {...stop.platform} />

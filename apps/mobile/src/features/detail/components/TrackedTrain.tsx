@@ -1,16 +1,20 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { markRideStale } from '@/features/trains';
 import { useNow } from '@/services/clock';
 import { POLL_INTERVAL_MS } from '@/services/polling';
 import type { ServiceState } from '../hooks/useServices';
-import { trackingStore } from '../model/trackingStore';
+import { recordPlatform, trackingStore } from '../model/trackingStore';
 import { RidePreview } from './RidePreview';
 import { ServiceProgress } from './ServiceProgress';
 
 export function TrackedTrain({ ride, service, isLive, failure }: ServiceState) {
   const now = useNow();
   const trackedAtMs = trackingStore.useValue((tracking) => tracking.trackedAtMs);
-  // A long list of stops renders at low priority, so that it does not stall the glide to Detail.
+  useEffect(() => {
+    if (service) recordPlatform(service);
+  }, [service]);
+
+  // A long list of stops renders at low priority, so that it does not block the page turn.
   const showsStops = useDeferredValue(service !== undefined, false);
   if (service && showsStops)
     return <ServiceProgress ride={ride} service={service} isLive={isLive} />;

@@ -1,6 +1,6 @@
 import { trackedServiceSchema, type TrackedService } from '@rightaway/shared';
 import { queryOptions, useQueries } from '@tanstack/react-query';
-import { getFreshness, type Freshness, type Ride } from '@/features/trains';
+import { getFreshness, isOlderReply, type Freshness, type Ride } from '@/features/trains';
 import { useNow } from '@/services/clock';
 import { useIsOffline } from '@/services/connectivity';
 import { getPollDelay } from '@/services/polling';
@@ -21,6 +21,10 @@ interface ServiceOptions {
   isPolling: boolean;
 }
 
+function getServiceKey(page: ServiceOptions['page'], ride: Ride) {
+  return ['service', page, ride.serviceId, ride.toCrs];
+}
+
 /** Loads the calling points of each of `rides`. */
 export function useServices(
   rides: readonly Ride[],
@@ -32,8 +36,15 @@ export function useServices(
   return useQueries({
     queries: rides.map((ride) =>
       queryOptions({
-        queryKey: ['service', page, ride.serviceId, ride.toCrs],
-        queryFn: ({ signal }) => railApi.getService(ride.serviceId, ride.toCrs, signal),
+        queryKey: getServiceKey(page, ride),
+        async queryFn({ client, queryKey, signal }): Promise<TrackedService> {
+          const reply = await railApi.getService(ride.serviceId, ride.toCrs, signal);
+          const selectNewer = (cached: TrackedService | undefined) =>
+            cached && isOlderReply(reply, cached) ? { ...cached, stale: reply.stale } : reply;
+          // Home does not poll while off screen, and the signal may be gone when it returns.
+          if (page === 'detail') client.setQueryData(getServiceKey('home', ride), selectNewer);
+          return selectNewer(client.getQueryData(queryKey));
+        },
         enabled: ({ state }) => !isExpiryFinal(ride, state.data, now),
         refetchInterval: ({ state }) => isPolling && getPollDelay(state),
       }),
@@ -42,7 +53,7 @@ export function useServices(
       queries.flatMap((query, index) => {
         const ride = rides[index];
         if (!ride) return [];
-        const freshness = getFreshness(query, now, isOffline);
+        const freshness = getFreshness(query, isOffline);
         const isFinal = isExpiryFinal(ride, query.data, now);
         const isExpired = isFinal || (!freshness.isLive && isPastRetention(ride, query.data, now));
         // The times of a finished service cannot change, so they do not go stale.

@@ -1,5 +1,13 @@
-import { MS_PER_MINUTE, SERVICE_RETENTION_MINUTES, type TrackedService } from '@rightaway/shared';
+import {
+  MS_PER_MINUTE,
+  SERVICE_RETENTION_MINUTES,
+  type CallingPoint,
+  type TrackedService,
+} from '@rightaway/shared';
 import type { Ride } from '@/features/trains';
+import { findTerminus } from './userStops';
+
+const RETENTION_MS = SERVICE_RETENTION_MINUTES * MS_PER_MINUTE;
 
 /** No service runs this long, so tracking ends even if the server never confirms the arrival. */
 const MAX_TRACKING_MS = 24 * 60 * MS_PER_MINUTE;
@@ -13,15 +21,23 @@ export function isExpiryFinal(
   return (service?.state === 'expired' && !service.stale) || now - ride.departMs > MAX_TRACKING_MS;
 }
 
-/** The rule for data that is not live. A live reply carries the server's own verdict. */
+/** Returns the time until which `service` may not have reached `stop`, by its last reply. */
+export function getArrivalDeadline(
+  service: TrackedService,
+  stop: CallingPoint | undefined,
+): number {
+  if (service.mode !== 'train' || stop?.state !== 'upcoming' || !stop.arrival) return 0;
+  const arrivalMs = Date.parse(stop.arrival.expectedAt ?? stop.arrival.scheduledAt);
+  return Math.max(arrivalMs, Date.parse(service.fetchedAt)) + RETENTION_MS;
+}
+
+/** The expiry rule for data that is not live. A live reply has its own `state`. */
 export function isPastRetention(
   ride: Ride,
   service: TrackedService | undefined,
   now: number,
 ): boolean {
   const finalArrival = service?.finalArrival ?? ride.finalArrivalAt;
-  return (
-    finalArrival !== null &&
-    now >= Date.parse(finalArrival) + SERVICE_RETENTION_MINUTES * MS_PER_MINUTE
-  );
+  if (finalArrival === null || now < Date.parse(finalArrival) + RETENTION_MS) return false;
+  return !service || now >= getArrivalDeadline(service, findTerminus(service));
 }

@@ -19,7 +19,7 @@ export function findPosition(stops: readonly CallingPoint[]): Position {
   return { current, next: laterStops.find(({ state }) => state === 'upcoming') };
 }
 
-export function getDelayMinutes({ scheduledAt, expectedAt }: CallTime): number {
+function getDelayMinutes({ scheduledAt, expectedAt }: CallTime): number {
   return (Date.parse(expectedAt ?? scheduledAt) - Date.parse(scheduledAt)) / MS_PER_MINUTE;
 }
 
@@ -57,6 +57,8 @@ export function describeRunningState(
   const callTime = findNextCallTime(findPosition(service.callingPoints));
   if (!callTime || boarding?.departure?.expected === 'Cancelled')
     return { label: 'Cancelled', tone: 'red' };
+  if (boarding && !boarding.departure)
+    return { label: `Terminates at ${boarding.name}`, tone: 'red' };
   if (alighting?.state === 'cancelled')
     return { label: `Not calling at ${alighting.name}`, tone: 'red' };
   if (!isLive) return { label: 'Not live', tone: 'neutral' };

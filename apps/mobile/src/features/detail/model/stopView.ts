@@ -4,15 +4,21 @@ import {
   type CallTime,
   type TrackedService,
 } from '@rightaway/shared';
-import { describeEstimate, type Badge, type PlatformView, type Ride } from '@/features/trains';
+import {
+  describeEstimate,
+  describePlatformChange,
+  type Badge,
+  type PlatformView,
+  type Ride,
+} from '@/features/trains';
 import { findPosition } from './progress';
-import { findUserStops } from './userStops';
+import { findTerminus, findUserStops, updateRide } from './userStops';
 
 export interface StopView {
   name: string;
   time: string;
   status: Badge;
-  action: 'Get on' | 'Get off' | null;
+  badges: Badge[];
   platform: PlatformView;
   isCancelled: boolean;
   /** Where the service is relative to this stop. "leaving" is between it and the next. */
@@ -43,32 +49,40 @@ export function describeStops(service: TrackedService, ride: Ride, isLive: boole
   const { boarding, alighting } = findUserStops(ride, stops);
   const { current, next } = findPosition(stops);
   const currentIndex = current && service.mode === 'train' ? stops.indexOf(current) : -1;
-  const terminus = stops.filter(({ state }) => state !== 'cancelled').at(-1);
+  const terminus = findTerminus(service);
 
   function getProgress(stop: CallingPoint, index: number): StopView['progress'] {
     if (index !== currentIndex) return index < currentIndex ? 'beyond' : 'before';
     return stop.state === 'passed' && next ? 'leaving' : 'at';
   }
 
-  function getAction(stop: CallingPoint): StopView['action'] {
-    if (stop === boarding) return 'Get on';
-    return stop === alighting ? 'Get off' : null;
+  function describeAction(stop: CallingPoint): Badge[] {
+    if (stop !== boarding && stop !== alighting) return [];
+    const [label, callTime] =
+      stop === boarding ? ['Get on', stop.departure] : ['Get off', stop.arrival];
+    const isServed = callTime !== null && callTime.expected !== 'Cancelled';
+    return [{ label: isServed ? label : 'Your stop', tone: 'brand' }];
   }
 
   return stops.map((stop, index) => {
     const showsArrival = stop === alighting || stop === terminus;
     const callTime =
       (showsArrival ? stop.arrival : stop.departure) ?? stop.arrival ?? stop.departure;
-    const hasChanged =
-      stop === boarding &&
-      stop.platform !== null &&
-      ride.platformHistory.some((seen) => seen !== stop.platform);
+    const platformBadges =
+      stop === boarding ? describePlatformChange(updateRide(ride, service) ?? ride) : [];
+    const endsAtBoarding = stop === boarding && stop.state !== 'cancelled' && !stop.departure;
     return {
       name: stop.name,
       time: callTime ? getClockTime(callTime.scheduledAt) : stop.scheduled,
-      status: describeStopStatus(stop, callTime, isLive),
-      action: getAction(stop),
-      platform: { mode: service.mode, number: stop.platform, hasChanged },
+      status: endsAtBoarding
+        ? { label: 'Terminates here', tone: 'red' }
+        : describeStopStatus(stop, callTime, isLive),
+      badges: [...describeAction(stop), ...platformBadges],
+      platform: {
+        mode: service.mode,
+        number: stop.platform,
+        hasChanged: platformBadges.length > 0,
+      },
       isCancelled: stop.state === 'cancelled',
       progress: getProgress(stop, index),
     };

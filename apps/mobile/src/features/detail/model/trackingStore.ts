@@ -1,6 +1,8 @@
+import type { TrackedService } from '@rightaway/shared';
 import * as z from 'zod';
 import { rideSchema } from '@/features/trains';
 import { createPersistedStore } from '@/services/persistedStore';
+import { updateRide } from './userStops';
 
 const trackingSchema = z.object({
   journeyId: z.string().nullable(),
@@ -19,6 +21,17 @@ export const trackingStore = createPersistedStore('tracking', trackingSchema, NO
 
 export function startTracking(tracking: Omit<Tracking, 'trackedAtMs'>): void {
   trackingStore.update({ ...tracking, trackedAtMs: Date.now() });
+}
+
+/** Stores the tracked ride's platform from `service`, so that a later change can be marked. */
+export function recordPlatform(service: TrackedService): void {
+  const { rides, legIndex } = trackingStore.getState();
+  const ride = rides[legIndex];
+  const platformHistory = ride && updateRide(ride, service)?.platformHistory;
+  if (!platformHistory || platformHistory === ride.platformHistory) return;
+  trackingStore.update({
+    rides: rides.map((other) => (other === ride ? { ...ride, platformHistory } : other)),
+  });
 }
 
 export function stopTracking(): void {

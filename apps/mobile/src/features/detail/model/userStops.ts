@@ -19,6 +19,10 @@ export function findUserStops(ride: Ride, stops: readonly CallingPoint[]): UserS
   };
 }
 
+export function findTerminus(service: TrackedService): CallingPoint | undefined {
+  return service.callingPoints.filter(({ state }) => state !== 'cancelled').at(-1);
+}
+
 function getRideStatus(
   boarding: CallingPoint,
   alighting: CallingPoint | undefined,

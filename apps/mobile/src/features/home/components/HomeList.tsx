@@ -31,12 +31,12 @@ export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] })
   const { refreshPage, isRefreshing } = useManualRefresh('home');
   const hasStarted = useHasStarted();
   const lastSaved = useJourneyStore((state) => state.lastSaved);
-  const lastRevealed = useRef(lastSaved);
+  const lastScrolledTo = useRef(lastSaved);
   const listRef = useRef<FlashListRef<HomeItem>>(null);
 
   useEffect(() => {
-    if (lastSaved === lastRevealed.current) return;
-    lastRevealed.current = lastSaved;
+    if (lastSaved === lastScrolledTo.current) return;
+    lastScrolledTo.current = lastSaved;
     const index = items.findIndex(
       (item) => item.type === 'header' && item.journey.id === lastSaved?.id,
     );
@@ -56,7 +56,7 @@ export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] })
       keyExtractor={getItemKey}
       getItemType={getItemType}
 
-      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={() => refreshPage()} />}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshPage} />}
       ListFooterComponent={<Tip message={chooseTip(items)} />}
     />
   );

@@ -4,7 +4,7 @@ import {
   type QueryCache,
   type QueryState,
 } from '@tanstack/react-query';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Board } from '../model/board';
 
 /** While other boards are still loading, a reply waits at most this long to be shown. */
@@ -33,7 +33,7 @@ export function useBoardCache(): BoardQueryStates {
     function flushBatch() {
       clearTimeout(timer);
       timer = undefined;
-      startTransition(() => setStates(readStates(cache)));
+      setStates(readStates(cache));
     }
     const unsubscribe = cache.subscribe((event) => {
       const hasSettled =

@@ -18,7 +18,7 @@ import {
   createDeparturesRequest,
   planBoardRequests,
   type BoardRequest,
-  type JourneyDemand,
+  type OpenJourney,
 } from '../model/boardRequests';
 import { BOARD_KEY_PREFIX, useBoardCache } from './useBoardCache';
 
@@ -51,8 +51,8 @@ function createBoardQuery(railApi: RailApi, request: BoardRequest, isPolling: bo
   });
 }
 
-/** Loads and polls the board of every pair in `demands`, with one request for each pair. */
-export function useBoards(demands: readonly JourneyDemand[], isPolling: boolean): BoardStates {
+/** Loads and polls the board of every pair in `openJourneys`, with one request for each pair. */
+export function useBoards(openJourneys: readonly OpenJourney[], isPolling: boolean): BoardStates {
   const railApi = useRailApi();
   const queryStates = useBoardCache();
   const now = useNow();
@@ -63,8 +63,8 @@ export function useBoards(demands: readonly JourneyDemand[], isPolling: boolean)
       const state = queryStates.get(getPairKey(pair));
       return state?.data?.rides ?? (state?.errorUpdatedAt ? [] : null);
     }
-    return planBoardRequests(demands, getSettledRides, now);
-  }, [demands, now, queryStates]);
+    return planBoardRequests(openJourneys, getSettledRides, now);
+  }, [openJourneys, now, queryStates]);
 
   useQueries({
     queries: useMemo(
@@ -78,7 +78,7 @@ export function useBoards(demands: readonly JourneyDemand[], isPolling: boolean)
     for (const { pair, span } of requests) {
       const state = queryStates.get(getPairKey(pair));
       if (!state) continue;
-      const { isLive, failure } = getFreshness(state, now, isOffline);
+      const { isLive, failure } = getFreshness(state, isOffline);
       const board = state.data;
       boards[getPairKey(pair)] = {
         board,

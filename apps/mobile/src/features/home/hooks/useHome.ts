@@ -1,16 +1,16 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { trackingStore, useServices } from '@/features/detail';
 import { groupJourneys, openJourneysStore, useJourneyStore } from '@/features/journeys';
 import { useStations } from '@/features/stations';
 import { useIsForeground } from '@/services/appState';
 import { useNow } from '@/services/clock';
-import { useDeferredFocus } from '@/services/focus';
+import { useSettledFocus, useSettledValue } from '@/services/pageTurn';
 import { useCardViewStore } from '../model/cardViewStore';
 import { summarizeDataAge, type DataAge } from '../model/dataAge';
 import { buildHomeItems, type HomeItem } from '../model/homeItems';
 import { buildJourneyCard } from '../model/journeyCard';
 import { findReplacementRides } from '../model/replacement';
-import { isDueToLeave, isTrackedOn, resolveTrackedJourney } from '../model/trackedJourney';
+import { needsServiceQuery, isTrackedOn, resolveTrackedJourney } from '../model/trackedJourney';
 import { useBoards } from './useBoards';
 
 export function useHome(): { items: HomeItem[]; dataAge: DataAge | null } {
@@ -18,14 +18,15 @@ export function useHome(): { items: HomeItem[]; dataAge: DataAge | null } {
   const stations = useStations();
   const journeys = useJourneyStore((state) => state.journeys);
   const openIds = openJourneysStore.useValue((state) => state.journeyIds);
-  // Deferred, so that the glide to Detail starts before Home is rebuilt.
-  const tracking = useDeferredValue(trackingStore.useValue((state) => state));
-  const isFocused = useDeferredFocus();
-  const { earlierById, expandedById } = useCardViewStore();
+  const tracking = useSettledValue(trackingStore.useValue((state) => state));
+  const isFocused = useSettledFocus();
+  const earlierById = useCardViewStore((state) => state.earlierById);
+  const expandedById = useCardViewStore((state) => state.expandedById);
   const isPolling = useIsForeground() && isFocused;
 
+  const hasTrackedJourney = journeys.some((journey) => isTrackedOn(journey, tracking));
   const services = useServices(
-    tracking.rides.filter((ride) => isDueToLeave(ride, now)),
+    tracking.rides.filter((ride) => hasTrackedJourney && needsServiceQuery(ride, now)),
     { page: 'home', isPolling },
   );
   const tracked = useMemo(
@@ -34,7 +35,7 @@ export function useHome(): { items: HomeItem[]; dataAge: DataAge | null } {
   );
 
   const sections = useMemo(() => groupJourneys(journeys, new Date(now)), [journeys, now]);
-  const demands = useMemo(() => {
+  const openJourneys = useMemo(() => {
     const openOthers = sections.other.filter(
       (journey) => openIds.includes(journey.id) || isTrackedOn(journey, tracked),
     );
@@ -45,23 +46,23 @@ export function useHome(): { items: HomeItem[]; dataAge: DataAge | null } {
     }));
   }, [sections, openIds, earlierById, tracked]);
 
-  const boards = useBoards(demands, isPolling);
+  const boards = useBoards(openJourneys, isPolling);
   const cards = useMemo(
     () =>
       new Map(
-        demands.map((demand) => [
-          demand.journey.id,
-          buildJourneyCard({ ...demand, boards, stations, now }),
+        openJourneys.map((openJourney) => [
+          openJourney.journey.id,
+          buildJourneyCard({ ...openJourney, boards, stations, now }),
         ]),
       ),
-    [demands, boards, stations, now],
+    [openJourneys, boards, stations, now],
   );
 
   useEffect(() => {
     const entries = tracked?.journeyId ? cards.get(tracked.journeyId)?.current : undefined;
     const rides = tracked && entries && findReplacementRides(tracked, entries);
-    if (rides) trackingStore.update({ rides });
-  }, [cards, tracked]);
+    if (rides && tracking === trackingStore.getState()) trackingStore.update({ rides });
+  }, [cards, tracked, tracking]);
 
   const items = useMemo(
     () => buildHomeItems({ sections, cards, expandedById }),

@@ -36,10 +36,7 @@ export function describeEmptyLeg(legs: readonly LegData[], stations: StationMap)
   const from = `from ${formatAlternatives(sourceCrs, stations)}`;
   const route = destCrs.length > 0 ? `${from} to ${formatAlternatives(destCrs, stations)}` : from;
 
-  if (
-    !emptyLeg.isLive ||
-    emptyLeg.boards.some(({ truncated, span }) => truncated && !span.earlier)
-  ) {
+  if (!emptyLeg.isLive || emptyLeg.boards.some(({ truncated }) => truncated)) {
     return [
       {
         tone: 'neutral',

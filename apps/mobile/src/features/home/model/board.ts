@@ -6,10 +6,14 @@ import {
 } from '@rightaway/shared';
 import * as z from 'zod';
 import type { LegStations } from '@/features/journeys';
-import { createRide, getRideKey, rideSchema, type Freshness, type Ride } from '@/features/trains';
-
-/** The server caches for five minutes at most, so a larger step back is a corrected clock. */
-const MAX_REPLY_LAG_MS = 10 * MS_PER_MINUTE;
+import {
+  createRide,
+  getRideKey,
+  isOlderReply,
+  rideSchema,
+  type Freshness,
+  type Ride,
+} from '@/features/trains';
 
 /** The departures that a request covers, in minutes from the time of the request. */
 const spanSchema = z.object({
@@ -53,18 +57,35 @@ export function isCancellationCurrent(ride: Ride, now: number): boolean {
   );
 }
 
+function isOutsideSpan(ride: Ride, { span, fetchedAt }: Board): boolean {
+  if (ride.status === 'departed') return !span.earlier;
+  const minutesAhead = Math.max(0, (ride.departMs - Date.parse(fetchedAt)) / MS_PER_MINUTE);
+  return minutesAhead < span.afterMinutes || minutesAhead > span.untilMinutes;
+}
+
 /** Applies `reply` to the cached board, keeping platform history and recent cancellations. */
 export function mergeBoard(previous: Board | undefined, reply: DepartureBoard, span: Span): Board {
   const { services, ...metadata } = reply;
   const fetchedMs = Date.parse(reply.fetchedAt);
-  const lagMs = previous ? Date.parse(previous.fetchedAt) - fetchedMs : 0;
-  if (previous && lagMs > 0 && lagMs < MAX_REPLY_LAG_MS)
-    return { ...previous, span, stale: reply.stale };
 
   const previousRides = new Map(previous?.rides.map((ride) => [getRideKey(ride), ride]));
   const rides = services.map((service) =>
     createRide(service, previousRides.get(getRideKey(service)), fetchedMs),
   );
+  if (previous && isOlderReply(reply, previous)) {
+    // The older reply may cover a wider span, so it can add rides but not change them.
+    const addedRides = rides.filter(
+      (ride) => !previousRides.has(getRideKey(ride)) && isOutsideSpan(ride, previous),
+    );
+    return {
+      ...previous,
+      span,
+      stale: reply.stale,
+      truncated: reply.truncated,
+      rides: [...previous.rides, ...addedRides],
+    };
+  }
+
   const listedKeys = new Set(services.map(getRideKey));
   const droppedCancellations = (previous?.rides ?? []).filter(
     (ride) =>

@@ -30,7 +30,7 @@ export interface BoardRequest {
 }
 
 /** An open journey, and what its card shows. */
-export interface JourneyDemand {
+export interface OpenJourney {
   journey: Journey;
   showsEarlier: boolean;
   tracked: TrackedJourney | null;
@@ -81,12 +81,12 @@ export function coversTimeRange(span: Span, required: Span): boolean {
  * depends on the previous leg's rides, so it is omitted while `getRides` returns null for those.
  */
 export function planBoardRequests(
-  demands: readonly JourneyDemand[],
+  openJourneys: readonly OpenJourney[],
   getRides: (pair: Pair) => Ride[] | null,
   now: number,
 ): BoardRequest[] {
   const requests = new Map<string, BoardRequest>();
-  for (const { journey, showsEarlier, tracked } of demands) {
+  for (const { journey, showsEarlier, tracked } of openJourneys) {
     let span: Span = {
       afterMinutes: 0,
       untilMinutes: DEFAULT_BOARD_SPAN_MINUTES,

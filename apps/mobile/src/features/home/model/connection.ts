@@ -19,7 +19,7 @@ export function getArrivalMs(ride: Ride): number {
 }
 
 /** Uses the scheduled time of a train that has no estimate. */
-export function getGapMinutes(inbound: Ride, onward: Ride): number {
+function getGapMinutes(inbound: Ride, onward: Ride): number {
   return (onward.departMs - getArrivalMs(inbound)) / MS_PER_MINUTE;
 }
 

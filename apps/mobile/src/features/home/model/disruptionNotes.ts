@@ -8,7 +8,7 @@ import { groupByService } from './groupRides';
 import type { LegData } from './legData';
 import type { Note } from './note';
 import { MAX_OPTIONS } from './optionSearch';
-import { keepReachable } from './reachability';
+import { filterReachableRides } from './reachability';
 
 const MAX_NAMED_TRAINS = 3;
 
@@ -25,7 +25,7 @@ function formatTrains(rides: readonly Ride[], stations: StationMap): string {
 
 /** Returns each leg's rides that the user could have taken within the period that `entries` cover. */
 function listRelevantRides(legs: readonly LegData[], entries: readonly Entry[]): Ride[][] {
-  return keepReachable(
+  return filterReachableRides(
     legs.map((leg) => leg.currentRides),
     MIN_MARGIN_MINUTES,
   ).map((rides, legIndex) => {

@@ -38,10 +38,10 @@ export function describeDirectRow(
   leg: LegStations,
   stations: StationMap,
 ): TrainRowView {
-  const namesDestination = leg.destCrs.length > 1 && ride.toCrs;
+  const labelledCrs = leg.destCrs.length > 1 && ride.toCrs;
   const view = describeRide(
     ride,
-    namesDestination ? getShortStationName(stations, namesDestination) : undefined,
+    labelledCrs ? getShortStationName(stations, labelledCrs) : undefined,
   );
   const sourceLines =
     leg.sourceCrs.length > 1 ? [`From ${getShortStationName(stations, ride.fromCrs)}`] : [];

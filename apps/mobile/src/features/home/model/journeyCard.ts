@@ -4,7 +4,7 @@ import type { Badge } from '@/features/trains';
 import { formatDuration } from '@/services/format';
 import { describeEmptyLeg, describeFailedPairs } from './availabilityNotes';
 import { getPairKey, listPairs, type BoardStates } from './board';
-import type { JourneyDemand } from './boardRequests';
+import type { OpenJourney } from './boardRequests';
 import { describeDisruption } from './disruptionNotes';
 import {
   buildDirectEntries,
@@ -17,7 +17,7 @@ import {
 import { collectLegData, type LegData } from './legData';
 import type { Note } from './note';
 
-export interface CardInput extends JourneyDemand {
+export interface CardInput extends OpenJourney {
   boards: BoardStates;
   stations: StationMap;
   now: number;
@@ -75,8 +75,12 @@ function getEarlierState({ journey, boards, showsEarlier }: CardInput): EarlierS
 
 export function buildJourneyCard(input: CardInput): JourneyCard {
   const { journey, boards, tracked, showsEarlier, stations, now } = input;
+  const trackedLegs = tracked?.rides.map((ride, index) => ({
+    ride,
+    fetchedMs: tracked.fetchTimes[index] ?? 0,
+  }));
   const legs = journey.legs.map((leg, index) =>
-    collectLegData(leg, boards, tracked?.rides[index], now),
+    collectLegData(leg, boards, trackedLegs?.[index], now),
   );
   const directLeg = legs.length === 1 ? legs[0] : undefined;
   const { current, earlier } = directLeg

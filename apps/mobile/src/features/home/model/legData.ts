@@ -10,7 +10,7 @@ import {
   type BoardStates,
   type Pair,
 } from './board';
-import { isDueToLeave } from './trackedJourney';
+import { needsServiceQuery } from './trackedJourney';
 
 /** Older "Was due" trains are dropped, so that they do not push the next train off the screen. */
 const MAX_WAS_DUE_TRAINS = 3;
@@ -29,6 +29,11 @@ export interface LegData {
   isLive: boolean;
 }
 
+interface TrackedLeg {
+  ride: Ride;
+  fetchedMs: number;
+}
+
 function isStillRetained({ finalArrivalAt }: Ride, now: number): boolean {
   return (
     finalArrivalAt === null ||
@@ -36,16 +41,24 @@ function isStillRetained({ finalArrivalAt }: Ride, now: number): boolean {
   );
 }
 
-/** Prefers the board's copy of the tracked ride, which matches the rows around it. */
-function chooseTrackedRide(tracked: Ride, listed: Ride | undefined, now: number): Ride | undefined {
-  if (!listed) return isDueToLeave(tracked, now) ? tracked : undefined;
-  return listed.freshness !== 'live' && tracked.freshness === 'live' ? tracked : listed;
+/** A live board's copy matches the rows around it. Otherwise the newer copy wins. */
+function chooseTrackedRide(
+  tracked: TrackedLeg,
+  listed: Ride | undefined,
+  states: BoardStates,
+  now: number,
+): Ride | undefined {
+  const board = states[getPairKey(tracked.ride)]?.board;
+  if (!listed || !board) return needsServiceQuery(tracked.ride, now) ? tracked.ride : undefined;
+  return listed.freshness !== 'live' && tracked.fetchedMs > Date.parse(board.fetchedAt)
+    ? tracked.ride
+    : listed;
 }
 
 export function collectLegData(
   leg: LegStations,
   states: BoardStates,
-  tracked: Ride | undefined,
+  tracked: TrackedLeg | undefined,
   now: number,
 ): LegData {
   const pairs = listPairs(leg).map((pair) => ({
@@ -60,12 +73,8 @@ export function collectLegData(
     )
     .sort((a, b) => a.departMs - b.departMs);
 
-  const listed =
-    tracked &&
-    rides.find(
-      (ride) => ride.serviceId === tracked.serviceId && getRideKey(ride) === getRideKey(tracked),
-    );
-  const trackedRide = tracked && chooseTrackedRide(tracked, listed, now);
+  const listed = tracked && rides.find((ride) => getRideKey(ride) === getRideKey(tracked.ride));
+  const trackedRide = tracked && chooseTrackedRide(tracked, listed, states, now);
   const otherRides = rides.filter((ride) => ride !== listed);
 
   const pendingRides = otherRides.filter((ride) =>

@@ -10,7 +10,7 @@ import {
   isAllGreen,
   type ItineraryOption,
 } from './option';
-import { keepInTimeFor, keepReachable } from './reachability';
+import { filterConnectingRides, filterReachableRides } from './reachability';
 
 export const MAX_OPTIONS = 10;
 
@@ -62,7 +62,7 @@ function searchOptions(
   limit: number,
   minMargin: number,
 ): ItineraryOption[] {
-  const legs = keepReachable(candidates, minMargin);
+  const legs = filterReachableRides(candidates, minMargin);
   const ridesByService = legs.map(groupByService);
   const firstRides = [...(legs[0] ?? [])].sort((a, b) => a.departMs - b.departMs);
   const lastRides = [...(legs.at(-1) ?? [])].sort((a, b) => getArrivalMs(a) - getArrivalMs(b));
@@ -92,7 +92,7 @@ function searchOptions(
     if (isPastLimit([arrivalMs])) break;
     const onwardChains = listChains([...legs.slice(1, -1), [lastRide]], minMargin);
     const secondRides = onwardChains.flatMap((chain) => chain.slice(0, 1));
-    for (const firstRide of keepInTimeFor(firstRides, secondRides, minMargin)) {
+    for (const firstRide of filterConnectingRides(firstRides, secondRides, minMargin)) {
       if (isPastLimit([arrivalMs, firstRide.departMs])) break;
       addOptions(prependRides(onwardChains, [firstRide], minMargin));
     }

@@ -10,7 +10,7 @@ function getServiceIds(rides: readonly Ride[]): Set<string> {
 }
 
 /** Removes from each later leg the rides that leave before a passenger can be at their station. */
-export function keepReachable(
+export function filterReachableRides(
   legs: readonly (readonly Ride[])[],
   minMargin: number,
 ): (readonly Ride[])[] {
@@ -37,7 +37,7 @@ export function keepReachable(
 }
 
 /** Removes the `rides` that arrive after the last of `onwardRides` has left their station. */
-export function keepInTimeFor(
+export function filterConnectingRides(
   rides: readonly Ride[],
   onwardRides: readonly Ride[],
   minMargin: number,

@@ -1,5 +1,12 @@
 import { MS_PER_MINUTE } from '@rightaway/shared';
-import { findUserStops, updateRide, type ServiceState, type Tracking } from '@/features/detail';
+import {
+  findTerminus,
+  findUserStops,
+  getArrivalDeadline,
+  updateRide,
+  type ServiceState,
+  type Tracking,
+} from '@/features/detail';
 import type { Journey } from '@/features/journeys';
 import { getRideKey, markRideStale, type Ride } from '@/features/trains';
 import { getPairKey, listPairs } from './board';
@@ -13,9 +20,11 @@ export interface TrackedJourney {
   /** The service shown in Detail. */
   serviceId: string | undefined;
   rides: Ride[];
+  /** When each ride's times were fetched, in epoch milliseconds. 0 if only the tap is known. */
+  fetchTimes: number[];
 }
 
-export function isDueToLeave(ride: Ride, now: number): boolean {
+export function needsServiceQuery(ride: Ride, now: number): boolean {
   return Date.parse(ride.scheduledDepartAt) - now <= PREFETCH_MS;
 }
 
@@ -26,10 +35,10 @@ function getLatestRide(ride: Ride, state: ServiceState | undefined, now: number)
 
 function hasArrived(ride: Ride, state: ServiceState | undefined, now: number): boolean {
   if (state?.isExpired) return true;
-  if (state?.service && state.isLive && ride.mode === 'train') {
-    const stops = state.service.callingPoints;
-    const lastStop = findUserStops(ride, stops).alighting ?? stops.at(-1);
-    if (lastStop?.state === 'upcoming') return false;
+  const service = state?.service;
+  if (service) {
+    const lastStop = findUserStops(ride, service.callingPoints).alighting ?? findTerminus(service);
+    if (now < getArrivalDeadline(service, lastStop)) return false;
   }
   return (ride.arriveMs ?? Date.parse(ride.finalArrivalAt ?? ride.scheduledDepartAt)) < now;
 }
@@ -44,11 +53,20 @@ export function resolveTrackedJourney(
     states.find((state) => getRideKey(state.ride) === getRideKey(ride));
   const rides = tracking.rides.map((ride) => getLatestRide(ride, findState(ride), now));
   if (rides.every((ride) => hasArrived(ride, findState(ride), now))) return null;
-  return { journeyId: tracking.journeyId, serviceId: rides[tracking.legIndex]?.serviceId, rides };
+  const fetchTimes = rides.map((ride) => {
+    const fetchedAt = findState(ride)?.service?.fetchedAt;
+    return fetchedAt ? Date.parse(fetchedAt) : 0;
+  });
+  return {
+    journeyId: tracking.journeyId,
+    serviceId: rides[tracking.legIndex]?.serviceId,
+    rides,
+    fetchTimes,
+  };
 }
 
 /** Also compares the stations, because `journey` may have been edited since it was tracked. */
-export function isTrackedOn(journey: Journey, tracked: TrackedJourney | null): boolean {
+export function isTrackedOn(journey: Journey, tracked: Tracking | TrackedJourney | null): boolean {
   if (tracked?.journeyId !== journey.id || tracked.rides.length !== journey.legs.length)
     return false;
   const pairKeysByLeg = journey.legs.map((leg) => listPairs(leg).map(getPairKey));

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { memo, useCallback } from 'react';
 import {
   Banner,
   Button,
@@ -22,6 +23,7 @@ export const HomeScreen = memo(function HomeScreen() {
   const { items, dataAge } = useHome();
   const unreadableCount = useJourneyStore((state) => state.unreadableCount);
   const menuJourney = useCardViewStore((state) => state.menuJourney);
+  useFocusEffect(useCallback(() => () => setMenuJourney(null), []));
   const hasJourneys = items.length > 0;
   return (
     <Screen>

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
 import {
   Card,
   Divider,
@@ -16,6 +17,16 @@ import { Tip } from '@/features/tips';
 import { FontSizeCard } from '../components/FontSizeCard';
 import { TipsCard } from '../components/TipsCard';
 
+function LinkRow({ href, ...props }: ComponentProps<typeof ListRow> & { href: string }) {
+  return (
+    <Touchable onPress={() => router.navigate(href)}>
+      <ListRow {...props}>
+        <Icon name="chevron-forward" color="text" />
+      </ListRow>
+    </Touchable>
+  );
+}
+
 export function MenuScreen() {
   return (
     <Screen>
@@ -28,25 +39,19 @@ export function MenuScreen() {
         <Tip message="The font size here adds to the text size in your phone’s settings." />
         <SectionHeader title="About" />
         <Card>
-          <Touchable onPress={() => router.navigate('/credits')}>
-            <ListRow
-              icon="information-circle-outline"
-              title="Data credits"
-              caption="Powered by National Rail Enquiries"
-            >
-              <Icon name="chevron-forward" color="text" />
-            </ListRow>
-          </Touchable>
+          <LinkRow
+            href="/credits"
+            icon="information-circle-outline"
+            title="Data credits"
+            caption="Powered by National Rail Enquiries"
+          />
           <Divider />
-          <Touchable onPress={() => router.navigate('/privacy')}>
-            <ListRow
-              icon="lock-closed-outline"
-              title="Privacy"
-              caption="Your journeys stay on this phone"
-            >
-              <Icon name="chevron-forward" color="text" />
-            </ListRow>
-          </Touchable>
+          <LinkRow
+            href="/privacy"
+            icon="lock-closed-outline"
+            title="Privacy"
+            caption="Your journeys stay on this phone"
+          />
         </Card>
         <Text variant="caption" color="textCaption" align="center">
           Rightaway {Constants.expoConfig?.version}

@@ -4,7 +4,7 @@ const sections: InfoSection[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'What stays on this phone',
-    text: 'Your journeys, travel times, settings and recent searches. We have no copy of them.',
+    text: 'Your journeys, travel times, settings and recent searches. We have no copy of them. Your phone’s own backup may include them.',
   },
   {
     icon: 'cloud-outline',

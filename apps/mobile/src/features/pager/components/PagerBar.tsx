@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { BottomOverlay, Icon, Text, Touchable } from '@/components/ui';
 import { useIsTracking } from '@/features/detail';
 import { createThemedStyles, radii, sizes, spacing, useColors } from '@/theme';
 import { useArrowKeys } from '../hooks/useArrowKeys';
@@ -35,10 +35,7 @@ export function PagerBar({ state, position }: PagerBarProps) {
   });
 
   return (
-    <View
-      role="navigation"
-      style={[styles.anchor, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
-    >
+    <BottomOverlay role="navigation" style={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}>
       <LinearGradient
         colors={[`${canvasBottom}00`, canvasBottom]}
         locations={[0, 0.6]}
@@ -79,20 +76,11 @@ export function PagerBar({ state, position }: PagerBarProps) {
           })}
         </View>
       </View>
-    </View>
+    </BottomOverlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  anchor: {
-    position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxColumnWidth,
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
-  },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     padding: BAR_PADDING,

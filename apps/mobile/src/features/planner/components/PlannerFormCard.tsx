@@ -17,7 +17,7 @@ import { formatDate } from '@/services/format';
 import { getUkDateTime } from '@/services/ukTime';
 import {
   getMaxPlanDate,
-  resolveWhen,
+  resolveDateTime,
   type PlannerErrors,
   type PlannerForm,
 } from '../model/plannerForm';
@@ -58,7 +58,7 @@ interface PlannerFormCardProps extends PropsWithChildren {
 /** Its child is the submit button. */
 export function PlannerFormCard({ form, errors, now, children }: PlannerFormCardProps) {
   const today = getUkDateTime(now).date;
-  const when = resolveWhen(form, now);
+  const dateTime = resolveDateTime(form, now);
   return (
     <Card>
       <Row>
@@ -79,39 +79,39 @@ export function PlannerFormCard({ form, errors, now, children }: PlannerFormCard
         <DateTimeField
           label="Date"
           mode="date"
-          value={when.date}
+          value={dateTime.date}
           minDate={today}
           maxDate={getMaxPlanDate(now)}
           style={styles.dateField}
-          onChange={(date) => plannerStore.update({ when: { ...when, date } })}
+          onChange={(date) => plannerStore.update({ dateTime: { ...dateTime, date } })}
         >
           <FormRow
             icon="calendar-outline"
             label="Date"
-            value={when.date === today ? 'Today' : formatDate(when.date)}
+            value={dateTime.date === today ? 'Today' : formatDate(dateTime.date)}
           />
         </DateTimeField>
         <DateTimeField
           label="Time"
           mode="time"
-          value={when.time}
+          value={dateTime.time}
           style={styles.timeField}
-          onChange={(time) => plannerStore.update({ when: { ...when, time } })}
+          onChange={(time) => plannerStore.update({ dateTime: { ...dateTime, time } })}
         >
           <FormRow
             icon="time-outline"
             label="Time"
-            value={form.when || form.arriveBy ? when.time : 'Now'}
+            value={form.dateTime || form.arriveBy ? dateTime.time : 'Now'}
           />
         </DateTimeField>
       </Row>
-      <FieldError message={errors.when} />
-      {form.when && (
+      <FieldError message={errors.dateTime} />
+      {form.dateTime && (
         <TextButton
           label="Leave now instead"
           icon="flash-outline"
           isInline
-          onPress={() => plannerStore.update({ when: null, arriveBy: false })}
+          onPress={() => plannerStore.update({ dateTime: null, arriveBy: false })}
         />
       )}
       <SegmentedControl

@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@rightaway/shared';
 import { useQuery } from '@tanstack/react-query';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { useDeferredFocus } from '@/services/focus';
+import { useSettledFocus } from '@/services/pageTurn';
 import { formatDate } from '@/services/format';
 import { useRailApi } from '@/services/railApi';
 import { getUkDateTime } from '@/services/ukTime';
@@ -16,7 +16,7 @@ export function useTimetableNotice(now: number): string | null {
   const { data } = useQuery({
     queryKey: ['readiness'],
     queryFn: () => railApi.getReadiness(),
-    enabled: useDeferredFocus(),
+    enabled: useSettledFocus(),
     staleTime: READINESS_STALE_MS,
   });
   if (!data) return null;

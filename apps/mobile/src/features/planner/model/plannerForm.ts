@@ -18,7 +18,7 @@ export const plannerFormSchema = z.object({
   fromCrs: crsSchema.nullable(),
   toCrs: crsSchema.nullable(),
   /** UK time. Null follows the clock. */
-  when: z.object({ date: z.iso.date(), time: clockTimeSchema }).nullable(),
+  dateTime: z.object({ date: z.iso.date(), time: clockTimeSchema }).nullable(),
   arriveBy: z.boolean(),
 });
 
@@ -26,7 +26,7 @@ export type PlannerForm = z.infer<typeof plannerFormSchema>;
 
 export interface PlannerErrors {
   stations?: string;
-  when?: string;
+  dateTime?: string;
 }
 
 export const TIME_IN_PAST = 'That time has passed. Choose a later one.';
@@ -40,8 +40,8 @@ function getDefaultInstant({ arriveBy }: PlannerForm, now: number): number {
   return arriveBy ? now + DEFAULT_ARRIVAL_LEAD_MS : now;
 }
 
-export function resolveWhen(form: PlannerForm, now: number): UkDateTime {
-  return form.when ?? getUkDateTime(getDefaultInstant(form, now));
+export function resolveDateTime(form: PlannerForm, now: number): UkDateTime {
+  return form.dateTime ?? getUkDateTime(getDefaultInstant(form, now));
 }
 
 export function isInPast({ date, time }: UkDateTime, now: number): boolean {
@@ -50,23 +50,23 @@ export function isInPast({ date, time }: UkDateTime, now: number): boolean {
 }
 
 export function validatePlannerForm(
-  { fromCrs, toCrs, when }: PlannerForm,
+  { fromCrs, toCrs, dateTime }: PlannerForm,
   now: number,
 ): PlannerErrors {
   const errors: PlannerErrors = {};
   if (!fromCrs || !toCrs) errors.stations = 'Choose where you are going from and to';
   else if (fromCrs === toCrs) errors.stations = 'Choose two different stations';
-  if (when && isInPast(when, now)) errors.when = TIME_IN_PAST;
-  else if (when && when.date > getMaxPlanDate(now)) errors.when = DATE_TOO_FAR;
+  if (dateTime && isInPast(dateTime, now)) errors.dateTime = TIME_IN_PAST;
+  else if (dateTime && dateTime.date > getMaxPlanDate(now)) errors.dateTime = DATE_TOO_FAR;
   return errors;
 }
 
 /** Returns null when `form` is invalid. */
 export function createPlanRequest(form: PlannerForm, now: number): PlanRequest | null {
-  const { fromCrs, toCrs, when, arriveBy } = form;
+  const { fromCrs, toCrs, dateTime, arriveBy } = form;
   if (!fromCrs || !toCrs || Object.keys(validatePlannerForm(form, now)).length > 0) return null;
-  const dateTime = when
-    ? `${when.date}T${when.time}:00`
+  const isoDateTime = dateTime
+    ? `${dateTime.date}T${dateTime.time}:00`
     : new Date(getDefaultInstant(form, now)).toISOString();
-  return { fromCrs, toCrs, dateTime, arriveBy };
+  return { fromCrs, toCrs, dateTime: isoDateTime, arriveBy };
 }

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { createPersistedStore } from '@/services/persistedStore';
 import { isInPast, plannerFormSchema, type PlannerForm } from './plannerForm';
 
-const BLANK_FORM: PlannerForm = { fromCrs: null, toCrs: null, when: null, arriveBy: false };
+const BLANK_FORM: PlannerForm = { fromCrs: null, toCrs: null, dateTime: null, arriveBy: false };
 
 export const plannerStore = createPersistedStore('planner', plannerFormSchema, BLANK_FORM);
 
 /** Restores the last search. A time that has since passed goes back to "now". */
 export async function loadPlannerForm(): Promise<void> {
   await plannerStore.load();
-  const { when } = plannerStore.getState();
-  if (when && isInPast(when, Date.now())) plannerStore.update({ when: null });
+  const { dateTime } = plannerStore.getState();
+  if (dateTime && isInPast(dateTime, Date.now())) plannerStore.update({ dateTime: null });
 }
 
 export function openPlanner(fromCrs: string, toCrs: string): void {

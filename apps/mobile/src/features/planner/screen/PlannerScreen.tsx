@@ -1,5 +1,5 @@
 import { MAX_PLAN_DAYS_AHEAD, type PlanRequest } from '@rightaway/shared';
-import { useMutation } from '@tanstack/react-query';
+import { replaceEqualDeep, useMutation } from '@tanstack/react-query';
 import { memo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import {
@@ -24,7 +24,7 @@ import { RouteCard } from '../components/RouteCard';
 import { useTimetableNotice } from '../hooks/useTimetableNotice';
 import {
   createPlanRequest,
-  resolveWhen,
+  resolveDateTime,
   validatePlannerForm,
   type PlannerForm,
 } from '../model/plannerForm';
@@ -49,23 +49,23 @@ export const PlannerScreen = memo(function PlannerScreen() {
   const timetableNotice = useTimetableNotice(now);
   const form = plannerStore.useValue((state) => state);
   const scrollRef = useRef<ScrollView>(null);
-  const revealedAt = useRef(0);
+  const scrolledSubmission = useRef(0);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const mutation = useMutation({
     mutationFn: ({ request }: Search) => railApi.planRoutes(request),
   });
   // Routes are hidden as soon as the form no longer describes them.
-  const search = mutation.variables?.form === form ? mutation : null;
+  const search = replaceEqualDeep(form, mutation.variables?.form) === form ? mutation : null;
 
   function findRoutes() {
     setHasSubmitted(true);
     const request = createPlanRequest(form, now);
-    if (request) mutation.mutate({ form, request, requestedDate: resolveWhen(form, now).date });
+    if (request) mutation.mutate({ form, request, requestedDate: resolveDateTime(form, now).date });
   }
 
-  function revealResults(event: LayoutChangeEvent) {
-    if (revealedAt.current === mutation.submittedAt) return;
-    revealedAt.current = mutation.submittedAt;
+  function scrollToResults(event: LayoutChangeEvent) {
+    if (scrolledSubmission.current === mutation.submittedAt) return;
+    scrolledSubmission.current = mutation.submittedAt;
     scrollRef.current?.scrollTo({
       y: event.nativeEvent.layout.y - RESULTS_SCROLL_MARGIN,
       animated: !isMotionReduced,
@@ -116,7 +116,7 @@ export const PlannerScreen = memo(function PlannerScreen() {
           </Card>
         )}
         {search?.isSuccess && (
-          <Column gap="md" onLayout={revealResults}>
+          <Column gap="md" onLayout={scrollToResults}>
             {search.data.map((route) => (
               <RouteCard
                 key={route.id}

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { Banner, IconButton, useContentPadding } from '@/components/ui';
+import { Banner, BottomOverlay, IconButton, useContentPadding } from '@/components/ui';
 import { dismissToast, useToastStore } from '@/services/toast';
-import { createThemedStyles, sizes } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 const TOAST_DURATION_MS = 12_000;
 
@@ -13,7 +12,6 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -21,7 +19,7 @@ export function ToastHost() {
   if (!toast) return null;
   const isFailure = toast.kind === 'failure';
   return (
-    <View style={[styles.anchor, padding]}>
+    <BottomOverlay style={padding}>
       <Banner
         role="alert"
         tone={isFailure ? 'red' : 'brand'}
@@ -30,19 +28,11 @@ export function ToastHost() {
         style={styles.toast}
         action={<IconButton label="Dismiss" icon="close" isPlain onPress={dismissToast} />}
       />
-    </View>
+    </BottomOverlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  anchor: {
-    position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxColumnWidth,
-    pointerEvents: 'box-none',
-  },
   toast: {
     borderWidth: 1,
     borderColor: colors.track,

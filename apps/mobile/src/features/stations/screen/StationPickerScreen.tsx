@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Station } from '@rightaway/shared';
-import { Redirect, router, useNavigation } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   CardSlice,
@@ -28,7 +28,7 @@ const MAIN_STATION_CODES = 'LST PAD WAT VIC LBG EUS KGX BHM MAN LDS GLC EDB CDF'
 
 export function StationPickerScreen() {
   const navigation = useNavigation();
-  const request = usePickerStore((state) => state.request);
+  const [request] = useState(() => usePickerStore.getState().request);
   const recentCodes = recentStationsStore.useValue((state) => state.crsCodes);
   const stations = useStations();
   const listRef = useRef<FlashListRef<Station>>(null);
@@ -43,8 +43,14 @@ export function StationPickerScreen() {
     );
   }, [index, query, recentCodes, stations]);
 
-  // Opened by its URL, the picker has no form to return a station to.
-  if (!request) return <Redirect href="/" />;
+  // A request is used once: its callback holds the form as it was when the picker opened.
+  useEffect(() => usePickerStore.setState({ request: null }), []);
+
+  // Opened by its URL or the browser's Forward, the picker has no form to return a station to.
+  useEffect(() => {
+    if (!request) router.back();
+  }, [request]);
+  if (!request) return null;
 
   const suggestionsTitle = recentCodes.length > 0 ? 'Recent and main stations' : 'Main stations';
 

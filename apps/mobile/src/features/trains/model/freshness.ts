@@ -1,4 +1,4 @@
-import { getCalendarDate, getClockTime } from '@rightaway/shared';
+import { getCalendarDate, getClockTime, MS_PER_MINUTE } from '@rightaway/shared';
 import type { QueryState } from '@tanstack/react-query';
 import { formatDate } from '@/services/format';
 import { POLL_INTERVAL_MS } from '@/services/polling';
@@ -7,6 +7,9 @@ import { getUkDateTime } from '@/services/ukTime';
 
 /** One poll interval, plus the time that a slow request may take. */
 const MAX_LIVE_AGE_MS = POLL_INTERVAL_MS + 15_000;
+
+/** A fresh reply that seems older than this means that the server's clock was corrected. */
+const MAX_REPLY_LAG_MS = 10 * MS_PER_MINUTE;
 
 export interface Freshness {
   isLive: boolean;
@@ -19,7 +22,6 @@ export function getFreshness(
     QueryState<{ stale: boolean }>,
     'data' | 'dataUpdatedAt' | 'error' | 'errorUpdatedAt'
   >,
-  now: number,
   isOffline: boolean,
 ): Freshness {
   let failure: FailureKind | null = null;
@@ -27,7 +29,18 @@ export function getFreshness(
   else if (isOffline && (query.data || query.errorUpdatedAt > 0)) failure = 'offline';
   // react-query clears the error of a query without data while it tries again.
   else if (query.data ? query.data.stale : query.errorUpdatedAt > 0) failure = 'unavailable';
-  return { failure, isLive: failure === null && now - query.dataUpdatedAt < MAX_LIVE_AGE_MS };
+  return {
+    failure,
+    isLive: failure === null && Date.now() - query.dataUpdatedAt < MAX_LIVE_AGE_MS,
+  };
+}
+
+export function isOlderReply(
+  reply: { fetchedAt: string; stale: boolean },
+  cached: { fetchedAt: string },
+): boolean {
+  const lagMs = Date.parse(cached.fetchedAt) - Date.parse(reply.fetchedAt);
+  return lagMs > 0 && (reply.stale || lagMs < MAX_REPLY_LAG_MS);
 }
 
 /** Returns "07:52", with the day when `fetchedAt` is not today in the UK. */

@@ -21,6 +21,18 @@ export function getRideKey(ride: ServiceSummary): string {
   return `${ride.serviceId} ${ride.fromCrs} ${ride.toCrs ?? ''} ${ride.scheduledDepartAt}`;
 }
 
+/** An unreported arrival carries the scheduled time, which is wrong for a service known to be late. */
+function isUnreportedLateArrival(summary: ServiceSummary, previous: Ride | undefined): boolean {
+  if (summary.etaTo !== 'No report') return false;
+  const isLate = (expectedAt: string | null, scheduledAt: string | null) =>
+    scheduledAt !== null &&
+    (expectedAt === null || Date.parse(expectedAt) > Date.parse(scheduledAt));
+  return (
+    isLate(summary.departAt, summary.scheduledDepartAt) ||
+    (previous !== undefined && isLate(previous.arriveAt, previous.scheduledArriveAt))
+  );
+}
+
 export function createRide(
   summary: ServiceSummary,
   previous: Ride | undefined,
@@ -34,6 +46,7 @@ export function createRide(
   const estimateMs = summary.etdFrom === 'Delayed' ? Math.max(departMs, fetchedMs) : departMs;
   return {
     ...summary,
+    arriveAt: isUnreportedLateArrival(summary, previous) ? null : summary.arriveAt,
     departMs,
     arriveMs: arriveAt === null ? null : Date.parse(arriveAt),
     lastEstimateMs: status === 'cancelled' && previous ? previous.lastEstimateMs : estimateMs,

@@ -87,13 +87,19 @@ function describeFacts(ride: Ride, arrivalStationName: string | undefined): stri
   return [formatFacts(facts)];
 }
 
+export function describePlatformChange({ platform, platformHistory }: Ride): Badge[] {
+  const previousPlatform = platform === null ? undefined : platformHistory.at(-2);
+  return previousPlatform
+    ? [{ label: `Platform changed from ${previousPlatform}`, tone: 'amber' }]
+    : [];
+}
+
 export function describeRide(ride: Ride, arrivalStationName?: string): TrainRowView {
   const isCancelled = ride.status === 'cancelled';
-  const previousPlatform = ride.platform === null ? undefined : ride.platformHistory.at(-2);
-  const badges: Badge[] = [];
+  const badges = describePlatformChange(ride);
+  const hasChanged = badges.length > 0;
   if (ride.mode === 'bus') badges.push({ label: 'Bus, not a train', tone: 'amber', icon: 'bus' });
-  if (previousPlatform)
-    badges.push({ label: `Platform changed from ${previousPlatform}`, tone: 'amber' });
+
   if (ride.portion && !isCancelled)
     badges.push({ label: formatPortion(ride.portion), tone: 'brand' });
   return {
@@ -105,7 +111,7 @@ export function describeRide(ride: Ride, arrivalStationName?: string): TrainRowV
     platform: {
       mode: ride.mode,
       number: ride.platform,
-      hasChanged: previousPlatform !== undefined,
+      hasChanged,
     },
     isCancelled,
     isPast: ride.status === 'departed' || ride.freshness === 'wasDue',
