@@ -42,6 +42,7 @@ test('a short flick turns the page', async ({ launchApp, page }) => {
 
   await app.expectPage('Planner');
   await expect(page).toHaveURL(/\/planner$/);
+  await expect(page).toHaveTitle('Plan a journey · Rightaway');
 });
 
 test('a slow drag turns the page only when it is long', async ({ launchApp, page }) => {

@@ -46,7 +46,7 @@ export async function createDriver({ page, clock, standIn, api }) {
     },
     async advanceMinutes(minutes) {
       // Short timers, such as a page turn's, must not fire together with the poll.
-      await page.clock.runFor(300);
+      await page.clock.runFor(600);
       clock.advanceMinutes(minutes);
       await page.clock.fastForward(minutes * 60_000);
     },

@@ -96,8 +96,11 @@ async function findRoutes(app) {
   await app.getButton('Find routes').click();
 }
 
-async function openBestRoute(app) {
+async function openBestRoute(app, page) {
   await findRoutes(app);
+  await app.routes.first().waitFor();
+  // A click would interrupt the scroll to the results.
+  await page.waitForTimeout(1000);
   await app.getButton(/Best route/).click();
 }
 

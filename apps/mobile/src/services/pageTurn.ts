@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 // These hooks keep work out of a page turn. They use timers and not React transitions, because
 // FlashList throws when a render with new data is interrupted.
-const PAGE_TURN_MS = 250;
+const PAGE_TURN_MS = 500;
 
 /** Like `useIsFocused`, but changes once the page turn is over. */
 export function useSettledFocus(): boolean {

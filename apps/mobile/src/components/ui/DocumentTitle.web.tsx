@@ -1,11 +1,13 @@
-import Head from 'expo-router/head';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 const APP_NAME = 'Rightaway';
 
 export function DocumentTitle({ title }: { title: string }) {
-  return (
-    <Head>
-      <title>{title === APP_NAME ? title : `${title} · ${APP_NAME}`}</title>
-    </Head>
+  useFocusEffect(
+    useCallback(() => {
+      document.title = title === APP_NAME ? title : `${title} · ${APP_NAME}`;
+    }, [title]),
   );
+  return null;
 }

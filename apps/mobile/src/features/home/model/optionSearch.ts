@@ -35,6 +35,24 @@ function listChains(legs: LegCandidates, minMargin: number): Ride[][] {
   );
 }
 
+/** A later start or a later finish on the same train changes no margin, so it is never chosen. */
+function removeSlowerEnds(trainRidesByLeg: Ride[][]): Ride[][] {
+  const startsSooner = (other: Ride, ride: Ride) =>
+    other.toCrs === ride.toCrs &&
+    other.arriveMs === ride.arriveMs &&
+    other.departMs < ride.departMs;
+  const finishesSooner = (other: Ride, ride: Ride) =>
+    other.fromCrs === ride.fromCrs &&
+    other.departMs === ride.departMs &&
+    getArrivalMs(other) < getArrivalMs(ride);
+
+  return trainRidesByLeg.map((rides, legIndex) => {
+    if (legIndex > 0 && legIndex < trainRidesByLeg.length - 1) return rides;
+    const isBetter = legIndex === 0 ? startsSooner : finishesSooner;
+    return rides.filter((ride) => !rides.some((other) => isBetter(other, ride)));
+  });
+}
+
 function chooseVariant(chains: Ride[][]): Ride[] {
   return chains
     .map((rides) => ({ rides, key: getVariantKey(rides) }))
@@ -82,7 +100,7 @@ function searchOptions(
       const sameTrains = chain.map(
         (ride, legIndex) => ridesByService[legIndex]?.get(ride.serviceId) ?? [],
       );
-      ranked.push(createOption(chooseVariant(listChains(sameTrains, minMargin))));
+      ranked.push(createOption(chooseVariant(listChains(removeSlowerEnds(sameTrains), minMargin))));
     }
     if (chains.length > 0) ranked = rankOptions(ranked).slice(0, limit);
   }

@@ -101,7 +101,6 @@ export function StationPickerScreen() {
       <List
         ref={listRef}
         data={results}
-        keyExtractor={(station) => station.crs}
 
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
