@@ -63,7 +63,11 @@ export default defineConfig(
           'toLocaleString',
           'toLocaleDateString',
           'toLocaleTimeString',
-        ].map((property) => ({ property, message: 'Missing or unreliable on Hermes.' })),
+        ].map((property) => ({
+          property,
+          allowObjects: ['z'],
+          message: 'Missing or unreliable on Hermes.',
+        })),
       ],
     },
   },

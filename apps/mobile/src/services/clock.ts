@@ -17,3 +17,15 @@ function subscribeToClock(listener: () => void): () => void {
 export function useNow(): number {
   return useSyncExternalStore(subscribeToClock, getCurrentMinute);
 }
+
+let tickTimeMs = 0;
+
+function getTickTime(): number {
+  if (tickTimeMs - (tickTimeMs % MS_PER_MINUTE) !== getCurrentMinute()) tickTimeMs = Date.now();
+  return tickTimeMs;
+}
+
+/** Like `useNow`, but not rounded: after a resume, the minute may be nearly over. */
+export function useTickTime(): number {
+  return useSyncExternalStore(subscribeToClock, getTickTime);
+}

@@ -1,7 +1,7 @@
 import { trackedServiceSchema, type TrackedService } from '@rightaway/shared';
 import { queryOptions, useQueries } from '@tanstack/react-query';
 import { getFreshness, isOlderReply, type Freshness, type Ride } from '@/features/trains';
-import { useNow } from '@/services/clock';
+import { useNow, useTickTime } from '@/services/clock';
 import { useIsOffline } from '@/services/connectivity';
 import { getPollDelay } from '@/services/polling';
 import { useRailApi } from '@/services/railApi';
@@ -32,6 +32,7 @@ export function useServices(
 ): ServiceState[] {
   const railApi = useRailApi();
   const now = useNow();
+  const tickTime = useTickTime();
   const isOffline = useIsOffline();
   return useQueries({
     queries: rides.map((ride) =>
@@ -53,7 +54,7 @@ export function useServices(
       queries.flatMap((query, index) => {
         const ride = rides[index];
         if (!ride) return [];
-        const freshness = getFreshness(query, isOffline);
+        const freshness = getFreshness(query, tickTime, isOffline);
         const isFinal = isExpiryFinal(ride, query.data, now);
         const isExpired = isFinal || (!freshness.isLive && isPastRetention(ride, query.data, now));
         // The times of a finished service cannot change, so they do not go stale.

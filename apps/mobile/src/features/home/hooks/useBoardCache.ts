@@ -46,7 +46,7 @@ export function useBoardCache(): BoardQueryStates {
         event.type === 'updated' && ['success', 'error'].includes(event.action.type);
       if (!hasSettled || !matchQuery({ queryKey: BOARD_KEY_PREFIX }, event.query)) return;
       const shownState = shownStates.get((event.query.queryKey as QueryKey).at(-1));
-      const isLive = shownState && getFreshness(shownState, false).isLive;
+      const isLive = shownState && getFreshness(shownState, Date.now(), false).isLive;
       if (queryClient.isFetching({ queryKey: BOARD_KEY_PREFIX }) === 0) flushBatch();
       else timer ??= setTimeout(flushBatch, isLive ? LIVE_BATCH_DELAY_MS : BATCH_DELAY_MS);
     });

@@ -1,7 +1,7 @@
 import { queryOptions, useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getFreshness } from '@/features/trains';
-import { getCurrentMinute, useNow } from '@/services/clock';
+import { getCurrentMinute, useNow, useTickTime } from '@/services/clock';
 import { useIsOffline } from '@/services/connectivity';
 import { getPollDelay, IMMEDIATE_POLL_MS } from '@/services/polling';
 import { useRailApi, type RailApi } from '@/services/railApi';
@@ -56,6 +56,7 @@ export function useBoards(openJourneys: readonly OpenJourney[], isPolling: boole
   const railApi = useRailApi();
   const queryStates = useBoardCache();
   const now = useNow();
+  const tickTime = useTickTime();
   const isOffline = useIsOffline();
 
   const requests = useMemo(() => {
@@ -78,7 +79,7 @@ export function useBoards(openJourneys: readonly OpenJourney[], isPolling: boole
     for (const { pair, span } of requests) {
       const state = queryStates.get(getPairKey(pair));
       if (!state) continue;
-      const { isLive, failure } = getFreshness(state, isOffline);
+      const { isLive, failure } = getFreshness(state, tickTime, isOffline);
       const board = state.data;
       boards[getPairKey(pair)] = {
         board,
@@ -87,5 +88,5 @@ export function useBoards(openJourneys: readonly OpenJourney[], isPolling: boole
       };
     }
     return boards;
-  }, [isOffline, now, queryStates, requests]);
+  }, [isOffline, queryStates, requests, tickTime]);
 }

@@ -22,6 +22,7 @@ export function getFreshness(
     QueryState<{ stale: boolean }>,
     'data' | 'dataUpdatedAt' | 'error' | 'errorUpdatedAt'
   >,
+  now: number,
   isOffline: boolean,
 ): Freshness {
   let failure: FailureKind | null = null;
@@ -31,7 +32,7 @@ export function getFreshness(
   else if (query.data ? query.data.stale : query.errorUpdatedAt > 0) failure = 'unavailable';
   return {
     failure,
-    isLive: failure === null && Date.now() - query.dataUpdatedAt < MAX_LIVE_AGE_MS,
+    isLive: failure === null && now - query.dataUpdatedAt < MAX_LIVE_AGE_MS,
   };
 }
 
