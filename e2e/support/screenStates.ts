@@ -144,7 +144,11 @@ export const screenStates = {
   'home-offline': { options: commute, runSteps: loseSignal, text: 'Was due' },
   'home-earlier': {
     options: { ...commute, now: '2027-01-12T08:40', journeys: [toWork] },
-    runSteps: (app) => app.getButton('Earlier services').click(),
+    async runSteps(app) {
+      // The button moves when the rows replace the skeleton.
+      await app.entries.first().waitFor();
+      await app.getButton('Earlier services').click();
+    },
     text: 'Left 08:14',
   },
   'home-long-names': { options: longNames, text: 'Gets in first' },
