@@ -8,9 +8,20 @@ export function getCurrentMinute(): number {
   return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+function notifyListeners(): void {
+  for (const listener of listeners) listener();
+}
+
 function subscribeToClock(listener: () => void): () => void {
-  const timer = setInterval(listener, CLOCK_POLL_MS);
-  return () => clearInterval(timer);
+  if (listeners.size === 0) timer = setInterval(notifyListeners, CLOCK_POLL_MS);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(timer);
+  };
 }
 
 /** Returns the start of the current minute in epoch milliseconds, and re-renders when it changes. */

@@ -73,7 +73,8 @@ export function collectLegData(
     )
     .sort((a, b) => a.departMs - b.departMs);
 
-  const listed = tracked && rides.find((ride) => getRideKey(ride) === getRideKey(tracked.ride));
+  const trackedKey = tracked && getRideKey(tracked.ride);
+  const listed = tracked && rides.find((ride) => getRideKey(ride) === trackedKey);
   const trackedRide = tracked && chooseTrackedRide(tracked, listed, states, now);
   const otherRides = rides.filter((ride) => ride !== listed);
 
