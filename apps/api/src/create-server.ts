@@ -28,7 +28,8 @@ function createAdapter({ trustedProxies }: Settings): FastifyAdapter {
       sendError(reply, toClientError(400, 'The URL is malformed or too long'));
     },
   };
-  return new FastifyAdapter(options);
+  // Middie runs Express-style middleware on every request, and the server has none.
+  return new FastifyAdapter({ ...options, skipMiddie: true });
 }
 
 /** Builds the application. The caller starts it with `listen` and stops it with `close`. */
@@ -45,7 +46,7 @@ export async function createServer({
     { logger: false, abortOnError: false },
   );
   app.useGlobalFilters(new ErrorFilter(logger));
-  await registerMiddleware(app, dependencies);
+  registerMiddleware(app, dependencies);
 
   const fastify = app.getHttpAdapter().getInstance();
   fastify.addHook('onListen', (done) => {

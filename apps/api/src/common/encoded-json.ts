@@ -2,7 +2,7 @@ import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import { gzipSync } from 'node:zlib';
 
-/** A reply body that is serialized and compressed once, then sent to many callers. */
+/** A reply body that is serialized and compressed once, however many callers receive it. */
 export interface EncodedJson {
   identity: Buffer;
   gzip: Buffer;
@@ -27,15 +27,19 @@ export function setCacheHeaders(reply: FastifyReply, sharedMaxAgeSeconds: number
     .header('vary', 'Origin, Accept-Encoding');
 }
 
-export function sendCacheableReply(
-  reply: FastifyReply,
-  { body, sharedMaxAgeSeconds }: CacheableReply,
-): void {
-  setCacheHeaders(reply, sharedMaxAgeSeconds);
+export function sendEncodedJson(reply: FastifyReply, body: EncodedJson): void {
   reply.type('application/json; charset=utf-8');
   if (negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip'])) {
     reply.header('content-encoding', 'gzip').send(body.gzip);
   } else {
     reply.send(body.identity);
   }
+}
+
+export function sendCacheableReply(
+  reply: FastifyReply,
+  { body, sharedMaxAgeSeconds }: CacheableReply,
+): void {
+  setCacheHeaders(reply, sharedMaxAgeSeconds);
+  sendEncodedJson(reply, body);
 }

@@ -1,14 +1,16 @@
-import compress from '@fastify/compress';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
 import type { CommonDependencies } from './common.module';
 import type { Logger } from './logger';
 import { addRateLimit } from './rate-limit';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-function addDefaultHeaders(fastify: FastifyInstance): void {
+/** Runs helmet once: its headers are constant, and setting them on each raw response is slow. */
+function createSecurityHeaders(): OutgoingHttpHeaders {
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -24,9 +26,17 @@ function addDefaultHeaders(fastify: FastifyInstance): void {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  fastify.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+  const request = new IncomingMessage(new Socket());
+  const response = new ServerResponse(request);
+  setSecurityHeaders(request, response, () => undefined);
+  return response.getHeaders();
+}
+
+function addDefaultHeaders(fastify: FastifyInstance): void {
+  const headers = { ...createSecurityHeaders(), 'cache-control': 'no-store' };
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 }
 
@@ -40,20 +50,21 @@ function addRequestLog(fastify: FastifyInstance, logger: Logger): void {
   });
 }
 
-export async function registerMiddleware(
+export function registerMiddleware(
   app: NestFastifyApplication,
   { settings, clock, logger }: CommonDependencies,
-): Promise<void> {
+): void {
   const fastify = app.getHttpAdapter().getInstance();
   addDefaultHeaders(fastify);
   if (logger.isLevelEnabled('debug')) addRequestLog(fastify, logger);
-  app.enableCors({
-    origin: settings.corsOrigins,
-    methods: ['GET', 'POST'],
-    allowedHeaders: ['Content-Type', 'If-None-Match'],
-    exposedHeaders: ['ETag', 'Retry-After'],
-    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
-  });
+  if (settings.corsOrigins.length > 0) {
+    app.enableCors({
+      origin: settings.corsOrigins,
+      methods: ['GET', 'POST'],
+      allowedHeaders: ['Content-Type', 'If-None-Match'],
+      exposedHeaders: ['ETag', 'Retry-After'],
+      maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+    });
+  }
   addRateLimit(fastify, settings.rateLimitPerMinute, clock);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 }

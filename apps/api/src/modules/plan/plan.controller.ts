@@ -1,12 +1,9 @@
-import { Body, Controller, Get, Header, HttpCode, Inject, Post } from '@nestjs/common';
-import {
-  planRequestSchema,
-  type PlannedRoute,
-  type PlanRequest,
-  type Readiness,
-} from '@rightaway/shared';
+import { Body, Controller, Get, HttpCode, Inject, Post, Res } from '@nestjs/common';
+import { planRequestSchema, type PlanRequest, type Readiness } from '@rightaway/shared';
+import type { FastifyReply } from 'fastify';
 import { ApiError } from '../../common/api-error';
 import { CLOCK, type Clock } from '../../common/clock';
+import { encodeJson, sendEncodedJson } from '../../common/encoded-json';
 import { StationDirectory } from '../../common/station-directory';
 import { ZodPipe } from '../../common/zod-pipe';
 import { resolvePlanInstant } from './plan-time';
@@ -22,19 +19,21 @@ export class PlanController {
 
   @Post('plan')
   @HttpCode(200)
-  @Header('cache-control', 'no-store')
-  planRoutes(@Body(new ZodPipe(planRequestSchema)) request: PlanRequest): Promise<PlannedRoute[]> {
+  async planRoutes(
+    @Body(new ZodPipe(planRequestSchema)) request: PlanRequest,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
     const { fromCrs, toCrs, dateTime, arriveBy } = request;
     this.stationDirectory.getOrThrow(fromCrs);
     this.stationDirectory.getOrThrow(toCrs);
     if (fromCrs === toCrs) throw new ApiError(400, 'same_station', 'Choose two different stations');
     const now = this.clock.now();
     const instant = resolvePlanInstant(dateTime, now);
-    return this.timetableService.planRoutes({ fromCrs, toCrs, arriveBy, instant, now });
+    const query = { fromCrs, toCrs, arriveBy, instant, now };
+    sendEncodedJson(reply, encodeJson(await this.timetableService.planRoutes(query)));
   }
 
   @Get('ready')
-  @Header('cache-control', 'no-store')
   getReadiness(): Readiness {
     return { timetableDate: this.timetableService.getTimetableDate() };
   }
