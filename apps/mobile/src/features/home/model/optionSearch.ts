@@ -10,9 +10,12 @@ import {
   isAllGreen,
   type ItineraryOption,
 } from './option';
-import { filterConnectingRides, filterReachableRides } from './reachability';
+import { filterConnectingRides, filterInboundLegs, filterReachableRides } from './reachability';
 
 export const MAX_OPTIONS = 10;
+
+/** This many last-leg rides share one scan of the earlier legs. */
+const BATCH_SIZE = 16;
 
 /** The candidate rides of each leg, in journey order. */
 export type LegCandidates = readonly (readonly Ride[])[];
@@ -82,7 +85,6 @@ function searchOptions(
 ): ItineraryOption[] {
   const legs = filterReachableRides(candidates, minMargin);
   const ridesByService = legs.map(groupByService);
-  const firstRides = [...(legs[0] ?? [])].sort((a, b) => a.departMs - b.departMs);
   const lastRides = [...(legs.at(-1) ?? [])].sort((a, b) => getArrivalMs(a) - getArrivalMs(b));
   const visitedIds = new Set<string>();
   let ranked: ItineraryOption[] = [];
@@ -105,14 +107,22 @@ function searchOptions(
     if (chains.length > 0) ranked = rankOptions(ranked).slice(0, limit);
   }
 
-  for (const lastRide of lastRides) {
-    const arrivalMs = getArrivalMs(lastRide);
-    if (isPastLimit([arrivalMs])) break;
-    const onwardChains = listChains([...legs.slice(1, -1), [lastRide]], minMargin);
+  function visitLastRide(lastRide: Ride, [firstRides = [], ...middleLegs]: LegCandidates): void {
+    const onwardChains = listChains([...middleLegs, [lastRide]], minMargin);
     const secondRides = onwardChains.flatMap((chain) => chain.slice(0, 1));
-    for (const firstRide of filterConnectingRides(firstRides, secondRides, minMargin)) {
-      if (isPastLimit([arrivalMs, firstRide.departMs])) break;
+    const connectingRides = filterConnectingRides(firstRides, secondRides, minMargin);
+    for (const firstRide of connectingRides.sort((a, b) => a.departMs - b.departMs)) {
+      if (isPastLimit([getArrivalMs(lastRide), firstRide.departMs])) return;
       addOptions(prependRides(onwardChains, [firstRide], minMargin));
+    }
+  }
+
+  for (let start = 0; start < lastRides.length; start += BATCH_SIZE) {
+    const batch = lastRides.slice(start, start + BATCH_SIZE);
+    const inboundLegs = filterInboundLegs(legs.slice(0, -1), batch, minMargin);
+    for (const lastRide of batch) {
+      if (isPastLimit([getArrivalMs(lastRide)])) return ranked;
+      visitLastRide(lastRide, inboundLegs);
     }
   }
   return ranked;

@@ -20,10 +20,9 @@ export function filterReachableRides(
     const inboundIds = getServiceIds(inboundRides);
     const firstArrivals = new Map<string | null, number>();
     for (const ride of inboundRides) {
-      firstArrivals.set(
-        ride.toCrs,
-        Math.min(getArrivalMs(ride), firstArrivals.get(ride.toCrs) ?? Infinity),
-      );
+      const arrivalMs = getArrivalMs(ride);
+      if (arrivalMs < (firstArrivals.get(ride.toCrs) ?? Infinity))
+        firstArrivals.set(ride.toCrs, arrivalMs);
     }
     reachableLegs.push(
       rides.filter(
@@ -55,4 +54,17 @@ export function filterConnectingRides(
       (lastDepartures.get(ride.toCrs) ?? -Infinity) - getArrivalMs(ride) >=
         minMargin * MS_PER_MINUTE || onwardIds.has(ride.serviceId),
   );
+}
+
+/** Removes from each of `legs` the rides that cannot lead to any of `lastRides`. */
+export function filterInboundLegs(
+  legs: readonly (readonly Ride[])[],
+  lastRides: readonly Ride[],
+  minMargin: number,
+): Ride[][] {
+  const inboundLegs: Ride[][] = [];
+  for (const rides of [...legs].reverse()) {
+    inboundLegs.unshift(filterConnectingRides(rides, inboundLegs[0] ?? lastRides, minMargin));
+  }
+  return inboundLegs;
 }
