@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, useColors, type ColorName } from '@/theme';
 
@@ -10,9 +11,9 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 20, color = 'brandText' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'brandText' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
-}
+});
 
 export function IconTile({ name }: { name: IconName }) {
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import {
   createThemedStyles,
@@ -16,7 +17,8 @@ interface TextProps extends NativeTextProps {
   isStruck?: boolean;
 }
 
-export function Text({
+// When a list recycles a row, much of its text is unchanged.
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -41,7 +43,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const useColorStyles = createThemedStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

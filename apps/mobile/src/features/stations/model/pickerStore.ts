@@ -1,7 +1,6 @@
 import { crsSchema } from '@rightaway/shared';
 import { router } from 'expo-router';
 import * as z from 'zod';
-import { create } from 'zustand';
 import { createPersistedStore } from '@/services/persistedStore';
 
 const MAX_RECENT_STATIONS = 8;
@@ -18,10 +17,18 @@ export const recentStationsStore = createPersistedStore(
 );
 
 /** Route parameters cannot carry a callback, so the pending request is held here. */
-export const usePickerStore = create<{ request: PickerRequest | null }>(() => ({ request: null }));
+let pendingRequest: PickerRequest | null = null;
+
+export function getPickerRequest(): PickerRequest | null {
+  return pendingRequest;
+}
+
+export function clearPickerRequest(): void {
+  pendingRequest = null;
+}
 
 export function openStationPicker(request: PickerRequest): void {
-  usePickerStore.setState({ request });
+  pendingRequest = request;
   router.navigate('/stations');
 }
 

@@ -19,7 +19,8 @@ interface IndexEntry {
   name: string;
   /** The name without its "London" prefix. */
   shortName: string;
-  words: string[];
+  /** Each word of the name after a space, so that a substring search finds a word's prefix. */
+  wordList: string;
 }
 
 function splitWords(text: string): string[] {
@@ -43,9 +44,9 @@ function normalizeName(text: string): string {
 export function buildSearchIndex(stations: Iterable<Station>): IndexEntry[] {
   const entries = Array.from(stations, (station) => {
     const name = normalizeName(station.name);
-    const shortName = normalizeName(shortenStationName(station.name));
-    const words = name.split(' ');
-    return { station, name, shortName, words: words.includes('st') ? [...words, 'saint'] : words };
+    const shortenedName = shortenStationName(station.name);
+    const shortName = shortenedName === station.name ? name : normalizeName(shortenedName);
+    return { station, name, shortName, wordList: ` ${name}`.replace(/ st\b/, ' st saint') };
   });
   return entries.sort(
     (a, b) =>
@@ -60,16 +61,22 @@ export function searchStations(index: IndexEntry[], input: string): Station[] {
   if (query === '') return [];
   const crs = input.trim().toUpperCase();
   const queryWords = query.split(' ');
+  const wordPrefixes = queryWords.map((word) => ` ${word}`);
 
-  const matchersByRank: ((entry: IndexEntry) => boolean)[] = [
-    ({ station }) => station.crs === crs,
-    ({ name }) => name === query,
-    ({ shortName }) => shortName === query,
-    ({ name, shortName }) => name.startsWith(query) || shortName.startsWith(query),
-    ({ words }) => queryWords.every((prefix) => words.some((word) => word.startsWith(prefix))),
-  ];
-  const matches = [...new Set(matchersByRank.flatMap((matcher) => index.filter(matcher)))];
-  if (matches.length > 0) return matches.map((entry) => entry.station);
+  const candidates = index.filter(
+    ({ station, wordList }) =>
+      station.crs === crs || wordPrefixes.every((prefix) => wordList.includes(prefix)),
+  );
+  const matches = new Set([
+    ...candidates.filter(({ station }) => station.crs === crs),
+    ...candidates.filter(({ name }) => name === query),
+    ...candidates.filter(({ shortName }) => shortName === query),
+    ...candidates.filter(
+      ({ name, shortName }) => name.startsWith(query) || shortName.startsWith(query),
+    ),
+    ...candidates,
+  ]);
+  if (matches.size > 0) return Array.from(matches, (entry) => entry.station);
 
   // Fuzzy matching finds "padington" and "kingscross", but is too noisy beside direct matches.
   const fuzzyMatches = matchSorter(index, query, { keys: ['name'] }).slice(0, MAX_FUZZY_RESULTS);
