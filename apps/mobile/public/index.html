@@ -17,22 +17,9 @@
         /* A text selection would cancel a mouse drag of the pager. */
         user-select: none;
       }
-      /* Without this, a rightward swipe also triggers the browser's Back gesture. */
-      div {
-        touch-action: pan-y pinch-zoom;
-      }
       #root {
         display: flex;
         height: 100%;
-      }
-      /* The pager. With hidden overflow, moving the focus could scroll it between two pages. */
-      div:has(> nav) {
-        overflow: clip !important;
-      }
-      /* The pages and the highlight, so that a drag moves them without a repaint. */
-      div:has(+ nav),
-      [role='tablist'] > :first-child {
-        will-change: transform;
       }
       :where(:focus-visible) {
         outline: 2px solid light-dark(#0f766e, #5eead4);

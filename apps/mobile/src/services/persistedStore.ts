@@ -6,6 +6,8 @@ import { showSaveFailure } from './toast';
 export interface PersistedStore<State> {
   useValue: <Value>(selector: (state: State) => Value) => Value;
   getState: () => State;
+  /** Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
   /** Reads the record into memory. An absent or unreadable record gives the defaults. */
   load: () => Promise<void>;
   /** Applies `changes` at once and stores them. A failed write is reported to the user. */
@@ -31,6 +33,7 @@ export function createPersistedStore<State extends object>(
   return {
     useValue: useStore,
     getState: useStore.getState,
+    subscribe: useStore.subscribe,
     async load() {
       await lastWrite;
       try {

@@ -3,13 +3,18 @@ import { markRideStale } from '@/features/trains';
 import { useNow } from '@/services/clock';
 import { POLL_INTERVAL_MS } from '@/services/polling';
 import type { ServiceState } from '../hooks/useServices';
-import { recordPlatform, trackingStore } from '../model/trackingStore';
+import { recordPlatform } from '../model/trackingStore';
 import { RidePreview } from './RidePreview';
 import { ServiceProgress } from './ServiceProgress';
 
-export function TrackedTrain({ ride, service, isLive, failure }: ServiceState) {
+export function TrackedTrain({
+  ride,
+  service,
+  isLive,
+  failure,
+  trackedAtMs,
+}: ServiceState & { trackedAtMs: number }) {
   const now = useNow();
-  const trackedAtMs = trackingStore.useValue((tracking) => tracking.trackedAtMs);
   useEffect(() => {
     if (service) recordPlatform(service);
   }, [service]);

@@ -1,6 +1,6 @@
 import type { TrackedService } from '@rightaway/shared';
 import * as z from 'zod';
-import { rideSchema } from '@/features/trains';
+import { rideSchema, type Ride } from '@/features/trains';
 import { createPersistedStore } from '@/services/persistedStore';
 import { updateRide } from './userStops';
 
@@ -19,6 +19,11 @@ const NOT_TRACKING: Tracking = { journeyId: null, rides: [], legIndex: 0, tracke
 
 export const trackingStore = createPersistedStore('tracking', trackingSchema, NOT_TRACKING);
 
+/** Returns the ride that Detail shows. */
+export function getTrackedRide({ rides, legIndex }: Tracking): Ride | undefined {
+  return rides[legIndex];
+}
+
 export function startTracking(tracking: Omit<Tracking, 'trackedAtMs'>): void {
   trackingStore.update({ ...tracking, trackedAtMs: Date.now() });
 }
@@ -27,7 +32,8 @@ export function startTracking(tracking: Omit<Tracking, 'trackedAtMs'>): void {
 export function recordPlatform(service: TrackedService): void {
   const { rides, legIndex } = trackingStore.getState();
   const ride = rides[legIndex];
-  const platformHistory = ride && updateRide(ride, service)?.platformHistory;
+  if (ride?.serviceId !== service.serviceId) return;
+  const platformHistory = updateRide(ride, service)?.platformHistory;
   if (!platformHistory || platformHistory === ride.platformHistory) return;
   trackingStore.update({
     rides: rides.map((other) => (other === ride ? { ...ride, platformHistory } : other)),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui';
@@ -11,6 +10,7 @@ import {
   type Ride,
   type TrainRowView,
 } from '@/features/trains';
+import { turnToPage } from '@/services/pageRequests';
 import { spacing } from '@/theme';
 import { describeChange, describeDirectRow } from '../model/entryView';
 import type { EntryItem } from '../model/homeItems';
@@ -33,7 +33,7 @@ export function EntryRow({ item }: { item: EntryItem }) {
 
   function trackRide(legIndex: number) {
     startTracking({ journeyId: journey.id, rides: entry.rides, legIndex });
-    router.navigate('/detail');
+    turnToPage('detail');
   }
 
   return (

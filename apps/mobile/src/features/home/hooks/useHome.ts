@@ -4,7 +4,7 @@ import { groupJourneys, openJourneysStore, useJourneyStore } from '@/features/jo
 import { useStations } from '@/features/stations';
 import { useIsForeground } from '@/services/appState';
 import { useNow } from '@/services/clock';
-import { useSettledFocus, useSettledValue } from '@/services/pageTurn';
+import { useSettledFocus, useSettledState } from '@/services/pageTurn';
 import { useCardViewStore } from '../model/cardViewStore';
 import { summarizeDataAge, type DataAge } from '../model/dataAge';
 import { buildHomeItems, type HomeItem } from '../model/homeItems';
@@ -18,7 +18,7 @@ export function useHome(): { items: HomeItem[]; dataAge: DataAge | null } {
   const stations = useStations();
   const journeys = useJourneyStore((state) => state.journeys);
   const openIds = openJourneysStore.useValue((state) => state.journeyIds);
-  const tracking = useSettledValue(trackingStore.useValue((state) => state));
+  const tracking = useSettledState(trackingStore);
   const isFocused = useSettledFocus();
   const earlierById = useCardViewStore((state) => state.earlierById);
   const expandedById = useCardViewStore((state) => state.expandedById);

@@ -1,6 +1,12 @@
-/** The pager's pages, from left to right. `name` is the route file's name. */
+import type { PageName } from '@/services/pageRequests';
+
+/** The pager's pages, from left to right. */
 export const pages = [
-  { name: 'planner', href: '/planner', label: 'Planner', icon: 'map' },
-  { name: 'index', href: '/', label: 'Home', icon: 'home' },
-  { name: 'detail', href: '/detail', label: 'Detail', icon: 'train' },
+  { name: 'planner', label: 'Planner', icon: 'map' },
+  { name: 'index', label: 'Home', icon: 'home' },
+  { name: 'detail', label: 'Detail', icon: 'train' },
 ] as const;
+
+export function getPageIndex(name: PageName): number {
+  return pages.findIndex((page) => page.name === name);
+}

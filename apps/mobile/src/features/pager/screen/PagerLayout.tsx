@@ -1,14 +1,10 @@
 import { TopTabs } from 'expo-router/js-top-tabs';
-import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
-import { FocusBoundary, swipeListeners } from '@/components/ui';
+import { useWindowDimensions } from 'react-native';
+import { swipeListeners } from '@/components/ui';
 import { useHasStarted } from '@/services/startup';
 import { useReducedMotion } from '@/theme';
-import { PagerBar, type PagerBarProps } from '../components/PagerBar';
+import { TopTabsBar, type TopTabsBarProps } from '../components/TopTabsBar';
 import { pages } from '../model/pages';
-
-// Android's Back goes to Home and then exits. A browser's Back retraces the pages visited.
-const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'initialRoute';
 
 export function PagerLayout() {
   const { width } = useWindowDimensions();
@@ -18,14 +14,12 @@ export function PagerLayout() {
     <TopTabs
       initialRouteName="index"
       initialLayout={{ width }}
-      backBehavior={BACK_BEHAVIOR}
+      // Android's Back goes to Home and then exits.
+      backBehavior="initialRoute"
       overScrollMode="never"
       tabBarPosition="bottom"
-      tabBar={({ state, position }: PagerBarProps) => (
-        <PagerBar state={state} position={position} />
-      )}
-      screenLayout={({ children }: { children: ReactElement }) => (
-        <FocusBoundary>{children}</FocusBoundary>
+      tabBar={({ state, position, jumpTo }: TopTabsBarProps) => (
+        <TopTabsBar state={state} position={position} jumpTo={jumpTo} />
       )}
       screenListeners={swipeListeners}
       screenOptions={{ animationEnabled: !isMotionReduced, lazy: !hasStarted }}

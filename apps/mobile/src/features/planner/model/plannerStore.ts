@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { turnToPage } from '@/services/pageRequests';
 import { createPersistedStore } from '@/services/persistedStore';
 import { isInPast, plannerFormSchema, type PlannerForm } from './plannerForm';
 
@@ -15,5 +15,5 @@ export async function loadPlannerForm(): Promise<void> {
 
 export function openPlanner(fromCrs: string, toCrs: string): void {
   plannerStore.update({ ...BLANK_FORM, fromCrs, toCrs });
-  router.navigate('/planner');
+  turnToPage('planner');
 }
