@@ -79,6 +79,8 @@ export const departureBoardSchema = freshnessSchema.extend({
   services: z.array(serviceSummarySchema),
   notices: z.array(z.string()),
   truncated: z.boolean(),
+  /** Present when a board with earlier services is truncated in only one of its two parts. */
+  truncatedPart: z.enum(['upcoming', 'earlier']).optional(),
 });
 
 /** An arrival or a departure. `expectedAt` follows the rule for a summary's `departAt`. */

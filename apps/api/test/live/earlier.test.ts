@@ -86,8 +86,18 @@ test('the limit of 12 calls cuts the oldest trains and marks the board truncated
   const board = await getBoard('from=RDG&to=none&earlier=true');
 
   assert.equal(standIn.getRequestCount(), 12);
-  assert.equal(board.truncated, true);
+  assertFields(board, { truncated: true, truncatedPart: 'earlier' });
   assert.equal(listDepartureTimes(board).filter((time) => time >= '07:39').length, 40);
+});
+
+test('a board says when only its upcoming part is truncated', async (t) => {
+  const trains = [createTrain('a', 'RDG 08:10, PAD 08:40')];
+  const { getBoard, standIn } = await startServer(t, { trains });
+  standIn.setFault({ product: 'board', unreadableRow: true, requestCount: 1 });
+
+  const board = await getBoard('from=RDG&to=PAD&earlier=true');
+
+  assertFields(board, { truncated: true, truncatedPart: 'upcoming' });
 });
 
 for (const to of ['PAD', 'none']) {

@@ -113,15 +113,23 @@ test('cancelled trains do not push the next trains out of the preview', () => {
   expect(items.findLast(({ type }) => type === 'entry').entry.id).toBe('08:05');
 });
 
-test('the card says when the earlier list was cut', () => {
-  const states = { 'RDG-PAD': (board) => ({ board: { ...board, truncated: true } }) };
-  const card = buildCard(['RDG>PAD'], [buildDeparture('07:50', { status: 'departed' })], {
-    states,
-    showsEarlier: true,
-  });
-  expect(listCardItems(card, true).at(-1).text).toBe(
-    'Only the most recent earlier services are shown.',
-  );
+const LATER_CAPTION = 'Some later trains may be missing from this list.';
+const EARLIER_CAPTION = 'Only the most recent earlier services are shown.';
+
+test.each([
+  ['upcoming', [LATER_CAPTION]],
+  ['earlier', [EARLIER_CAPTION]],
+  [undefined, [LATER_CAPTION, EARLIER_CAPTION]],
+])('a board with truncatedPart=%s has the captions %j', (truncatedPart, expected) => {
+  const states = {
+    'RDG-PAD': (board) => ({ board: { ...board, truncated: true, truncatedPart } }),
+  };
+  const departures = [buildDeparture('07:50', { status: 'departed' }), buildDeparture('08:10')];
+  const card = buildCard(['RDG>PAD'], departures, { states, showsEarlier: true });
+
+  const captions = listCardItems(card, true).filter(({ type }) => type === 'caption');
+
+  expect(captions.map(({ text }) => text)).toEqual(expected);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import type { RailStore } from '../../provider/rail-store';
 import type { ReasonStore } from '../../provider/reason-store';
 import type { LiveReply } from '../../provider/reply-cache';
 import { getUpcomingSpan, type BoardRequest } from './board-request';
-import { deduplicateRows } from './board-row';
+import { deduplicateRows, hasDeparted } from './board-row';
 import { resolveDepartures } from './departure';
 import { readEarlierRows } from './earlier-rows';
 import { isListed, isMissingStops, mayBeListed } from './listing';
@@ -28,6 +28,14 @@ interface BoardSources {
   now: number;
 }
 
+function describeTruncation(
+  { includesEarlier }: BoardRequest,
+  { upcoming, earlier }: Record<'upcoming' | 'earlier', boolean>,
+): Pick<DepartureBoard, 'truncated' | 'truncatedPart'> {
+  if (!includesEarlier || upcoming === earlier) return { truncated: upcoming };
+  return { truncated: true, truncatedPart: upcoming ? 'upcoming' : 'earlier' };
+}
+
 /** Rejects only when the first page fails. Any later failure gives a truncated board. */
 export async function loadBoard(
   request: BoardRequest,
@@ -47,21 +55,27 @@ export async function loadBoard(
   if (after !== null && after < span.start) {
     pendingRowSets.push(readCancelledTrains(reader, { ...query, start: after, end: span.start }));
   }
-  if (request.includesEarlier) {
-    const earlierReader = new PageReader(store, loader, MAX_EARLIER_PAGE_COUNT);
-    const end = Math.min(now, span.end);
-    pendingRowSets.push(readEarlierRows(earlierReader, { fromCrs, toCrs, after, end, now }));
-  }
-  const { rows, isComplete } = mergeRowSets(await Promise.all(pendingRowSets));
+  const earlierReader = new PageReader(store, loader, MAX_EARLIER_PAGE_COUNT);
+  const earlierQuery = { fromCrs, toCrs, after, end: Math.min(now, span.end), now };
+  const [upcoming, earlier] = await Promise.all([
+    Promise.all(pendingRowSets).then(mergeRowSets),
+    request.includesEarlier ? readEarlierRows(earlierReader, earlierQuery) : mergeRowSets([]),
+  ]);
 
+  const { rows } = mergeRowSets([upcoming, earlier]);
   const candidateRows = deduplicateRows(rows).filter((row) => mayBeListed(row, request, now));
   const departures = await resolveDepartures(candidateRows, { request, loader, now });
+  const incomplete = departures.filter((departure) => isMissingStops(departure, request, now));
+  const truncation = describeTruncation(request, {
+    upcoming: !upcoming.isComplete || incomplete.some(({ row }) => !hasDeparted(row, now)),
+    earlier: !earlier.isComplete || incomplete.some(({ row }) => hasDeparted(row, now)),
+  });
   return {
     services: departures
       .filter((departure) => isListed(departure, request, now))
       .map((departure) => toServiceSummary(departure, { fromCrs, toCrs, reasonTexts, now })),
     notices: firstPage.notices,
-    truncated: !isComplete || departures.some((item) => isMissingStops(item, request, now)),
+    ...truncation,
     fetchedAt: loader.getOldestFetchedAt(firstPage),
   };
 }

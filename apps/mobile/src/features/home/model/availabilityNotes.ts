@@ -2,6 +2,7 @@ import { formatAlternatives } from '@/features/journeys';
 import { getShortStationName, type StationMap } from '@/features/stations';
 import { failureTexts } from '@/features/trains';
 import { formatList } from '@/services/format';
+import { isTruncated } from './board';
 import { listRunningRides } from './entries';
 import type { LegData } from './legData';
 import type { Note } from './note';
@@ -36,7 +37,7 @@ export function describeEmptyLeg(legs: readonly LegData[], stations: StationMap)
   const from = `from ${formatAlternatives(sourceCrs, stations)}`;
   const route = destCrs.length > 0 ? `${from} to ${formatAlternatives(destCrs, stations)}` : from;
 
-  if (!emptyLeg.isLive || emptyLeg.boards.some(({ truncated }) => truncated)) {
+  if (!emptyLeg.isLive || emptyLeg.boards.some((board) => isTruncated(board, 'upcoming'))) {
     return [
       {
         tone: 'neutral',

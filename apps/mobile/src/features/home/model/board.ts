@@ -50,6 +50,10 @@ export function listPairs({ sourceCrs, destCrs }: LegStations): Pair[] {
   return sourceCrs.flatMap((fromCrs) => destinations.map((toCrs) => ({ fromCrs, toCrs })));
 }
 
+export function isTruncated(board: Board, part: 'upcoming' | 'earlier'): boolean {
+  return board.truncated && (board.truncatedPart === undefined || board.truncatedPart === part);
+}
+
 export function isCancellationCurrent(ride: Ride, now: number): boolean {
   return (
     now <=
@@ -82,6 +86,7 @@ export function mergeBoard(previous: Board | undefined, reply: DepartureBoard, s
       span,
       stale: reply.stale,
       truncated: reply.truncated,
+      truncatedPart: reply.truncatedPart,
       rides: [...previous.rides, ...addedRides],
     };
   }

@@ -2,6 +2,7 @@ import { MS_PER_MINUTE } from '@rightaway/shared';
 import { getShortStationName, type StationMap } from '@/features/stations';
 import type { Ride } from '@/features/trains';
 import { formatList } from '@/services/format';
+import { isTruncated } from './board';
 import { canConnect, getArrivalMs, MAX_WAIT_MINUTES, MIN_MARGIN_MINUTES } from './connection';
 import { listRunningRides, type Entry } from './entries';
 import { groupByService } from './groupRides';
@@ -42,8 +43,9 @@ function coversWaitAfter(inbound: Ride, leg: LegData): boolean {
   return (
     leg.isLive &&
     leg.boards.every(
-      ({ truncated, fetchedAt, span }) =>
-        !truncated && Date.parse(fetchedAt) + span.untilMinutes * MS_PER_MINUTE >= requiredMs,
+      (board) =>
+        !isTruncated(board, 'upcoming') &&
+        Date.parse(board.fetchedAt) + board.span.untilMinutes * MS_PER_MINUTE >= requiredMs,
     )
   );
 }

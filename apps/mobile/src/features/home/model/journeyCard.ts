@@ -3,7 +3,7 @@ import type { StationMap } from '@/features/stations';
 import type { Badge } from '@/features/trains';
 import { formatDuration } from '@/services/format';
 import { describeEmptyLeg, describeFailedPairs } from './availabilityNotes';
-import { getPairKey, listPairs, type BoardStates } from './board';
+import { getPairKey, isTruncated, listPairs, type BoardStates } from './board';
 import type { OpenJourney } from './boardRequests';
 import { describeDisruption } from './disruptionNotes';
 import {
@@ -70,7 +70,9 @@ function getEarlierState({ journey, boards, showsEarlier }: CardInput): EarlierS
   const pendingStates = states.filter((state) => !state?.board?.span.earlier);
   if (pendingStates.length > 0)
     return pendingStates.some((state) => state?.failure) ? 'failed' : 'loading';
-  return states.some((state) => state?.board?.truncated) ? 'truncated' : 'complete';
+  return states.some((state) => state?.board && isTruncated(state.board, 'earlier'))
+    ? 'truncated'
+    : 'complete';
 }
 
 export function buildJourneyCard(input: CardInput): JourneyCard {
@@ -96,7 +98,7 @@ export function buildJourneyCard(input: CardInput): JourneyCard {
     isLoading,
     // A pair that is still loading may hold an earlier train.
     countdown: isLoading ? null : describeCountdown(current, legs, now),
-    isTruncated: legBoards.some(({ truncated, span }) => truncated && !span.earlier),
+    isTruncated: legBoards.some((board) => isTruncated(board, 'upcoming')),
     earlierState: getEarlierState(input),
     notes: [
       ...describeFailedPairs(legs, stations),
