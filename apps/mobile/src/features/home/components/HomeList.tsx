@@ -15,6 +15,11 @@ const getItemKey = (item: HomeItem) => item.key;
 const getItemType = (item: HomeItem) =>
   item.type === 'entry' ? item.entry.rides.length : item.type;
 
+function selectFirstCard(items: HomeItem[]): HomeItem[] {
+  const lastIndex = items.findIndex((item) => 'isLastInCard' in item && item.isLastInCard);
+  return lastIndex < 0 ? items : items.slice(0, lastIndex + 1);
+}
+
 function chooseTip(items: readonly HomeItem[]): string {
   const entries = items.filter((item) => item.type === 'entry');
   if (entries.length === 0)
@@ -30,9 +35,12 @@ function chooseTip(items: readonly HomeItem[]): string {
 export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] }) {
   const { refreshPage, isRefreshing } = useManualRefresh('home');
   const hasStarted = useHasStarted();
+  // The first frame holds only the top card, so that the next train does not wait for the rest.
+  const hasPainted = useHasStarted(0);
   const lastSaved = useJourneyStore((state) => state.lastSaved);
   const lastScrolledTo = useRef(lastSaved);
   const listRef = useRef<FlashListRef<HomeItem>>(null);
+  const shownItems = hasPainted ? items : selectFirstCard(items);
 
   useEffect(() => {
     if (lastSaved === lastScrolledTo.current) return;
@@ -50,14 +58,13 @@ export const HomeList = memo(function HomeList({ items }: { items: HomeItem[] })
       hasPagerBar
       ref={listRef}
       testID="home-list"
-      data={items}
+      data={shownItems}
       drawDistance={hasStarted ? DRAW_DISTANCE : 0}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshPage} />}
-      ListFooterComponent={<Tip message={chooseTip(items)} />}
+      ListFooterComponent={hasPainted ? <Tip message={chooseTip(items)} /> : null}
     />
   );
 });

@@ -15,11 +15,16 @@ import { ToastHost } from './ToastHost';
 // its side pages, losing their state.
 const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
+/** A component of its own, so that its updates do not render the navigator. */
+function BackgroundTasks() {
+  useExpertNotice();
+  useStationSync();
+  return null;
+}
+
 export function AppNavigator() {
   const colors = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  useExpertNotice();
-  useStationSync();
 
   useEffect(() => hideSplashScreen(), []);
   useEffect(() => {
@@ -38,6 +43,7 @@ export function AppNavigator() {
         />
       </EnvironmentLabel>
       <ToastHost />
+      <BackgroundTasks />
     </ThemeProvider>
   );
 }
