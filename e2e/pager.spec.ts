@@ -12,6 +12,13 @@ const getLeft = async (locator) => (await locator.boundingBox()).x;
 const getHomeScrollTop = (page) =>
   page.getByTestId('home-list').evaluate((element) => element.scrollTop);
 
+async function performMouseDrag(page, { x, y }, deltaX) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + deltaX, y, { steps: 15 });
+  await page.mouse.up();
+}
+
 async function launchScrolledHome(launchApp, page) {
   const app = await launchApp({ journeys: manyJourneys });
   await expect(app.screen).toContainText('Trip 5');
@@ -56,6 +63,23 @@ test('a slow drag turns the page only when it is long', async ({ launchApp, page
   await app.expectPage('Detail');
 });
 
+test('a fast swipe turns only one page', async ({ launchApp, page }) => {
+  const app = await launchApp({ path: '/planner' });
+  await app.expectPage('Planner');
+
+  await performSwipe(page, { deltaX: -340, stepCount: 4, stepMs: 8 });
+
+  await app.expectPage('Home');
+});
+
+test('a slanted swipe turns the page over a scrolled list', async ({ launchApp, page }) => {
+  const app = await launchScrolledHome(launchApp, page);
+
+  await performSwipe(page, { deltaX: -260, deltaY: -100 });
+
+  await app.expectPage('Detail');
+});
+
 test('the pager stops at its end', async ({ launchApp, page }) => {
   const app = await launchApp({ path: '/detail' });
   await app.expectPage('Detail');
@@ -79,13 +103,95 @@ test('a mouse drag turns the page without pressing the row', async ({ launchApp,
   const app = await launchApp(commute);
   const row = await app.entries.first().boundingBox();
 
-  await page.mouse.move(340, row.y + 20);
-  await page.mouse.down();
-  await page.mouse.move(30, row.y + 20, { steps: 15 });
-  await page.mouse.up();
+  await performMouseDrag(page, { x: 340, y: row.y + 20 }, -310);
 
   await app.expectPage('Detail');
   await expect(app.screen).toContainText('Tap a train on Home to track it');
+});
+
+test('a short mouse drag returns to its page without pressing the row', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp(commute);
+  const row = await app.entries.first().boundingBox();
+
+  await performMouseDrag(page, { x: 200, y: row.y + 20 }, -40);
+
+  await app.expectPage('Home');
+  expect(await page.evaluate(() => localStorage.getItem('rightaway/tracking'))).toBeNull();
+});
+
+test('the page stays aligned when the window is resized after a mouse drag', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp();
+  await app.expectPage('Home');
+  await performMouseDrag(page, { x: 340, y: 400 }, -200);
+  await app.expectPage('Detail');
+
+  await page.setViewportSize({ width: 900, height: 700 });
+
+  await expect
+    .poll(() => page.getByTestId('pager').evaluate((pager) => pager.scrollLeft))
+    .toBe(1800);
+});
+
+test('a mouse drag on a sheet does not move the pager', async ({ launchApp, page }) => {
+  const app = await launchApp(commute);
+  await app.getButton(/^Options for/).click();
+
+  await performMouseDrag(page, { x: 340, y: 200 }, -300);
+
+  expect(await page.getByTestId('pager').evaluate((pager) => pager.scrollLeft)).toBe(390);
+});
+
+test('a sideways trackpad scroll turns the page', async ({ launchApp, page }) => {
+  const app = await launchApp();
+  await app.expectPage('Home');
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(300, 0);
+
+  await app.expectPage('Detail');
+});
+
+test('the arrow keys count from the page that is being turned to', async ({ launchApp, page }) => {
+  const app = await launchApp({ path: '/planner' });
+  await app.expectPage('Planner');
+
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('ArrowRight');
+
+  await app.expectPage('Detail');
+});
+
+test('a page that the bar skips is not added to the history', async ({ launchApp, page }) => {
+  const app = await launchApp({ path: '/planner' });
+  await app.openPage('Detail');
+
+  await page.goBack();
+
+  await app.expectPage('Planner');
+});
+
+test('with reduced motion, the bar still turns the page', async ({ launchApp, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const app = await launchApp();
+
+  await app.openPage('Planner');
+
+  await expect(page).toHaveURL(/\/planner$/);
+});
+
+test('arrow keys in the time field do not move the pager', async ({ launchApp, page }) => {
+  const app = await launchApp({ path: '/planner' });
+  await app.screen.getByLabel('Time', { exact: true }).focus();
+
+  for (let count = 0; count < 5; count++) await page.keyboard.press('ArrowRight', { delay: 100 });
+
+  expect(await getLeft(app.screen)).toBe(0);
 });
 
 test('arrow keys turn the pages', async ({ launchApp, page }) => {

@@ -1,6 +1,11 @@
 import { isPastRetention } from '@/features/detail/model/expiry';
 import { describeRunningState, formatHeadline } from '@/features/detail/model/progress';
 import { describeStops } from '@/features/detail/model/stopView';
+import {
+  recordPlatform,
+  startTracking,
+  trackingStore,
+} from '@/features/detail/model/trackingStore';
 import { findUserStops, updateRide } from '@/features/detail/model/userStops';
 import { buildRide, buildService, toDateTime, toEpochMs } from '../support/builders';
 
@@ -92,4 +97,12 @@ test('a failed refresh does not expire a train that was just seen "Delayed"', ()
     fetchedAt: toDateTime('09:05'),
   });
   expect(isPastRetention(ride, service, toEpochMs('09:06'))).toBe(false);
+});
+
+test('another train’s platform is not recorded for the tracked one', () => {
+  startTracking({ journeyId: null, rides: [{ ...ride, platformHistory: ['4'] }], legIndex: 0 });
+
+  recordPlatform(buildService(['RDG 08:17', 'PAD 08:48'], { serviceId: 'other' }));
+
+  expect(trackingStore.getState().rides[0].platformHistory).toEqual(['4']);
 });

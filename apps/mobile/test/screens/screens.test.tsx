@@ -10,6 +10,8 @@ import {
   StyleSheet,
 } from 'react-native';
 import PagerView from 'react-native-pager-view';
+import { startTracking } from '@/features/detail';
+import { buildRide } from '../support/builders';
 import { advanceTime, renderApp, SAFE_AREA_INSETS } from '../support/renderApp';
 
 const findTrainRow = () =>
@@ -53,6 +55,17 @@ test('pressing a train shows its stops in Detail', async () => {
 
   expect(await screen.findByText('Between Swindon and Reading')).toBeOnTheScreen();
   expect(screen).toHavePathname('/detail');
+});
+
+test('Detail hides its previous content until a newly tracked train has rendered', async () => {
+  await renderApp('/detail');
+  const rides = [buildRide('train', 'RDG 08:12', 'PAD 08:37')];
+
+  act(() => startTracking({ journeyId: null, rides, legIndex: 0 }));
+
+  expect(screen.getByText('Tap a train on Home to track it')).not.toBeVisible();
+  await advanceTime(20);
+  expect(screen.getByRole('heading', { name: '08:12 to Paddington' })).toBeVisible();
 });
 
 test('the station picker returns a station to the editor', async () => {

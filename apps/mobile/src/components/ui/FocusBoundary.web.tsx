@@ -11,7 +11,7 @@ function activateOnSpace(event: KeyboardEvent): void {
   target.click();
 }
 
-/** Removes an off-screen page or a covered screen from the keyboard's tab order. */
+/** Removes a covered screen from the keyboard's tab order. */
 export function FocusBoundary({ children }: PropsWithChildren) {
   return (
     <div

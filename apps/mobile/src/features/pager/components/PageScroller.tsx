@@ -70,6 +70,12 @@ export function PageScroller({ selectedIndex, onSelect, children }: PageScroller
     hasMounted.current = true;
   }, [scrollToPage, selectedIndex]);
 
+  useEffect(() => {
+    const realignPage = () => scrollToPage(targetIndex.current ?? selectedIndex, 'instant');
+    window.addEventListener('resize', realignPage);
+    return () => window.removeEventListener('resize', realignPage);
+  }, [scrollToPage, selectedIndex]);
+
   return (
     <div
       ref={scrollerRef}
