@@ -72,7 +72,7 @@ const longNames = {
     ]),
 };
 
-export const threeByThree = {
+const threeByThree = {
   name: 'Every way to Banbury',
   legs: ['SLO,MAI,TWY>RDG,DID,TLH', 'RDG,DID,TLH>OXF,RAD,APF', 'OXF,RAD,APF>BAN,LMS,COV'],
   spotlight: true,

@@ -1,3 +1,4 @@
+import { readLimitedBody } from '../common/limited-body';
 import { ProviderError } from './provider-error';
 
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
@@ -10,17 +11,12 @@ export interface HttpReply {
 }
 
 async function readBody(stream: AsyncIterable<Uint8Array>): Promise<string> {
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of stream) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_REPLY_BYTES) {
-      const message = `The provider's reply exceeds ${MAX_REPLY_BYTES} bytes`;
-      throw new ProviderError('provider_invalid_reply', message);
-    }
-    chunks.push(chunk);
+  const body = await readLimitedBody(stream, MAX_REPLY_BYTES);
+  if (!body) {
+    const message = `The provider's reply exceeds ${MAX_REPLY_BYTES} bytes`;
+    throw new ProviderError('provider_invalid_reply', message);
   }
-  return new TextDecoder().decode(Buffer.concat(chunks));
+  return new TextDecoder().decode(body);
 }
 
 export async function fetchReply(

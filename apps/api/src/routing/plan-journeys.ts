@@ -6,7 +6,7 @@ import { getScore } from './penalty';
 import { createSearchContext } from './search-context';
 
 /** A journey leaves at most this long after a "departing" time, or arrives before an "arriving". */
-export const SEARCH_WINDOW_MINUTES = 24 * 60;
+const SEARCH_WINDOW_MINUTES = 24 * 60;
 
 /** The whole of a journey lies within this many minutes of the query's time. */
 export const HORIZON_MINUTES = 48 * 60;

@@ -1,14 +1,9 @@
 import { fromBufferPromise, openPromise, type ZipFile } from 'yauzl';
+import { readLimitedBody } from '../common/limited-body';
 import { FeedError } from './feed-error';
 
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 const MAX_DOWNLOAD_BYTES = 300_000_000;
-
-function assertDownloadSize(byteCount: number): void {
-  if (byteCount > MAX_DOWNLOAD_BYTES) {
-    throw new FeedError(`the download exceeds ${MAX_DOWNLOAD_BYTES} bytes`);
-  }
-}
 
 /** Errors never repeat `url`, since its query may be a signature. */
 async function downloadFeed(url: URL): Promise<Buffer> {
@@ -18,16 +13,10 @@ async function downloadFeed(url: URL): Promise<Buffer> {
   const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
   const body: ReadableStream<Uint8Array> | null = response.body;
   if (!response.ok || !body) throw new FeedError(`the download returned HTTP ${response.status}`);
-  assertDownloadSize(Number(response.headers.get('content-length')));
-
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of body) {
-    byteCount += chunk.length;
-    assertDownloadSize(byteCount);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
+  const isAnnouncedTooLarge = Number(response.headers.get('content-length')) > MAX_DOWNLOAD_BYTES;
+  const feed = isAnnouncedTooLarge ? null : await readLimitedBody(body, MAX_DOWNLOAD_BYTES);
+  if (!feed) throw new FeedError(`the download exceeds ${MAX_DOWNLOAD_BYTES} bytes`);
+  return feed;
 }
 
 /** Opens the zip at `source`, which is a path or an http(s) URL. The caller closes it. */

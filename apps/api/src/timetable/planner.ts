@@ -11,7 +11,6 @@ import type { Timetable } from './timetable';
 
 /** A national network takes about 20 MB. */
 const MAX_CACHED_NETWORKS = 4;
-const MAX_CACHED_TIMES = 20_000;
 
 export interface PlanQuery {
   fromCrs: string;
@@ -26,11 +25,6 @@ export interface PlanQuery {
 export class Planner {
   private readonly stationByCrs: Map<string, number>;
   private readonly networks = new LRUCache<string, Network>({ max: MAX_CACHED_NETWORKS });
-  /** An answer holds hundreds of times, and zone-aware formatting is slow. */
-  private readonly formattedTimes = new LRUCache<number, string>({
-    max: MAX_CACHED_TIMES,
-    memoMethod: formatLondonDateTime,
-  });
 
   constructor(private readonly timetable: Timetable) {
     this.stationByCrs = new Map(timetable.stations.map(({ crs }, station) => [crs, station]));
@@ -44,8 +38,7 @@ export class Planner {
     const baseDay = Math.floor(instant / MS_PER_DAY);
     const baseInstant = baseDay * MS_PER_DAY;
     const toTime = (epochMs: number) => Math.floor((epochMs - baseInstant) / MS_PER_MINUTE);
-    const formatTime = (time: number) =>
-      this.formattedTimes.memo(baseInstant + time * MS_PER_MINUTE);
+    const formatTime = (time: number) => formatLondonDateTime(baseInstant + time * MS_PER_MINUTE);
 
     const query = { origin, destination, time: toTime(instant), now: toTime(now) };
     return planJourneys(this.getNetwork(baseDay, { arriveBy }), query).map((journey) =>

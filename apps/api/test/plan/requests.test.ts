@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { assertErrorReply } from '../support/assertions';
+import { gunzipSync } from 'node:zlib';
+import { assertErrorReply, assertFields } from '../support/assertions';
 import { formatFeed, writeTemporaryFile, zipFiles } from '../timetable/feed-builder';
 import { startReadyServer } from './plan-server';
 
@@ -13,6 +14,18 @@ beforeEach(() => clock.set('2027-01-12T07:00:30'));
 async function getFirstDeparture(fields) {
   return (await planRoutes(fields))[0]?.departAt;
 }
+
+test('routes are gzipped on request, and never cached', async () => {
+  const { headers, rawPayload } = await app.inject({
+    method: 'POST',
+    url: '/plan',
+    headers: { 'accept-encoding': 'gzip' },
+    payload: { fromCrs: 'RDG', toCrs: 'PAD', dateTime: '2027-01-12T07:00' },
+  });
+
+  assertFields(headers, { 'content-encoding': 'gzip', 'cache-control': 'no-store' });
+  assert.deepEqual(JSON.parse(gunzipSync(rawPayload)), await planRoutes());
+});
 
 test('a route has its times, changes, score and every stop', async () => {
   const times = { departAt: '2027-01-12T08:00:00+00:00', arriveAt: '2027-01-12T08:30:00+00:00' };

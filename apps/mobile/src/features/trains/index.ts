@@ -4,3 +4,4 @@ export * from './components/TrainRow';
 export * from './model/freshness';
 export * from './model/ride';
 export * from './model/rideView';
+export * from './model/spokenRow';

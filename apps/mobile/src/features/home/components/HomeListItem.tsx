@@ -6,8 +6,9 @@ import type { SectionName } from '@/features/journeys';
 import { spacing } from '@/theme';
 import type { CardItem, HomeItem } from '../model/homeItems';
 import { CardFooter } from './CardFooter';
-import { CardHeader, CollapsedCard } from './CardHeader';
+import { CardHeader } from './CardHeader';
 import { CardNotes } from './CardNotes';
+import { CollapsedCard } from './CollapsedCard';
 import { EntryRow } from './EntryRow';
 import { NoticeRow } from './NoticeRow';
 

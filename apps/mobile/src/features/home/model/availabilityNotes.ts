@@ -3,8 +3,7 @@ import { getShortStationName, type StationMap } from '@/features/stations';
 import { failureTexts } from '@/features/trains';
 import { formatList } from '@/services/format';
 import { isTruncated } from './board';
-import { listRunningRides } from './entries';
-import type { LegData } from './legData';
+import { listRunningRides, type LegData } from './legData';
 import type { Note } from './note';
 
 /** Names the pairs that failed and have nothing cached. */

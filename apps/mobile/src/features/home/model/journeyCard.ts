@@ -5,17 +5,12 @@ import { formatDuration } from '@/services/format';
 import { describeEmptyLeg, describeFailedPairs } from './availabilityNotes';
 import { getPairKey, isTruncated, listPairs, type BoardStates } from './board';
 import type { OpenJourney } from './boardRequests';
+import { buildDirectEntries, findOvertakingEntry } from './directEntries';
 import { describeDisruption } from './disruptionNotes';
-import {
-  buildDirectEntries,
-  buildOptionEntries,
-  findOvertakingEntry,
-  isCatchable,
-  type Entry,
-  type EntryGroups,
-} from './entries';
+import { isCatchable, type Entry, type EntryGroups } from './entries';
 import { collectLegData, type LegData } from './legData';
 import type { Note } from './note';
+import { buildOptionEntries } from './optionEntries';
 
 export interface CardInput extends OpenJourney {
   boards: BoardStates;

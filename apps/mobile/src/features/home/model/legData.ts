@@ -101,3 +101,7 @@ export function collectLegData(
     isLive: pairs.every(({ isLive }) => isLive),
   };
 }
+
+export function listRunningRides({ currentRides }: LegData): Ride[] {
+  return currentRides.filter((ride) => ride.status !== 'cancelled');
+}

@@ -1,22 +1,17 @@
+import { format } from 'date-fns/format';
 import type { Journey, WindowTimes } from './journey';
 
 export const sectionNames = ['spotlight', 'active', 'other'] as const;
 export type SectionName = (typeof sectionNames)[number];
 
-function getMinuteOfDay(clockTime: string): number {
-  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
-}
-
 /** Windows use the device's local time, and include both ends. */
-export function isWindowActive(window: WindowTimes, now: Date): boolean {
-  const minute = now.getHours() * 60 + now.getMinutes();
-  const start = getMinuteOfDay(window.start);
-  const end = getMinuteOfDay(window.end);
-  const hasStartedToday = window.days.includes(now.getDay()) && minute >= start;
-  if (start <= end) return hasStartedToday && minute <= end;
+export function isWindowActive({ start, end, days }: WindowTimes, now: Date): boolean {
+  const time = format(now, 'HH:mm');
+  const hasStartedToday = days.includes(now.getDay()) && time >= start;
+  if (start <= end) return hasStartedToday && time <= end;
 
   const yesterday = (now.getDay() + 6) % 7;
-  return hasStartedToday || (window.days.includes(yesterday) && minute <= end);
+  return hasStartedToday || (days.includes(yesterday) && time <= end);
 }
 
 export function getSectionName(journey: Journey, now: Date): SectionName {
