@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Rightaway',
   slug: 'rightaway',
   description: 'Live UK train times and a journey planner for commuters.',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'rightaway',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
