@@ -37,7 +37,7 @@ export async function seedStorage(page: Page, webUrl: string, dataByName: Record
   }, dataByName);
 }
 
-interface Drag {
+export interface Drag {
   start?: { x: number; y: number };
   deltaX?: number;
   deltaY?: number;

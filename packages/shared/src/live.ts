@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { clockTimeSchema, crsSchema, londonDateTimeSchema } from './primitives';
+import { clockTimeSchema, crsSchema, londonDateTimeSchema, MS_PER_MINUTE } from './primitives';
 
-/** Minutes after its final arrival for which a service stays in Detail and "Earlier services". */
-export const SERVICE_RETENTION_MINUTES = 30;
+/** How long after its final arrival a service stays in Detail and "Earlier services". */
+export const SERVICE_RETENTION_MS = 30 * MS_PER_MINUTE;
 
 /** Length of the span that `/departures` covers when the request has no `until`. */
 export const DEFAULT_BOARD_SPAN_MINUTES = 120;

@@ -87,8 +87,10 @@ function createPersister(schemas: QuerySchemas): Persister {
       const isRefreshing = client.clientState.queries.some(
         ({ state }) => state.fetchStatus === 'fetching',
       );
-      if (isRefreshing || getDataVersion(client) === storedVersion) return;
-      storedVersion = getDataVersion(client);
+      if (isRefreshing) return;
+      const version = getDataVersion(client);
+      if (version === storedVersion) return;
+      storedVersion = version;
       await persister.persistClient(client);
     },
   };

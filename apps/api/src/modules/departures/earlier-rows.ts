@@ -1,7 +1,7 @@
-import { MS_PER_MINUTE } from '@rightaway/shared';
+import { MS_PER_MINUTE, SERVICE_RETENTION_MS } from '@rightaway/shared';
 import { HOUR_MS, roundDown } from '../../common/instants';
 import type { BoardRow } from '../../provider/model';
-import { getFinalArrival, SERVICE_RETENTION_MS } from '../service/progress';
+import { getFinalArrival } from '../service/progress';
 import { getScheduledDeparture, haveAllPortionsExpired, listStops } from './board-row';
 import type { PageReader } from './page-reader';
 import {

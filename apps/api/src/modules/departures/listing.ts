@@ -1,7 +1,8 @@
+import { SERVICE_RETENTION_MS } from '@rightaway/shared';
 import { HOUR_MS } from '../../common/instants';
 import type { BoardRow } from '../../provider/model';
 import { getBestKnownTime } from '../../provider/stop-event';
-import { getFinalArrival, hasExpired, SERVICE_RETENTION_MS } from '../service/progress';
+import { getFinalArrival, hasExpired } from '../service/progress';
 import { findFinalJoin } from '../service/ride';
 import { getListingStart, getUpcomingSpan, type BoardRequest } from './board-request';
 import { getScheduledDeparture, hasDeparted, haveAllPortionsExpired } from './board-row';

@@ -1,8 +1,6 @@
-import { MS_PER_MINUTE, SERVICE_RETENTION_MINUTES } from '@rightaway/shared';
+import { SERVICE_RETENTION_MS } from '@rightaway/shared';
 import type { Stop } from '../../provider/model';
 import { getBestKnownTime, hasOccurred } from '../../provider/stop-event';
-
-export const SERVICE_RETENTION_MS = SERVICE_RETENTION_MINUTES * MS_PER_MINUTE;
 
 export type PassengerStop = Stop & { crs: string };
 

@@ -1,13 +1,11 @@
 import {
   MS_PER_MINUTE,
-  SERVICE_RETENTION_MINUTES,
+  SERVICE_RETENTION_MS,
   type CallingPoint,
   type TrackedService,
 } from '@rightaway/shared';
 import type { Ride } from '@/features/trains';
 import { findTerminus } from './userStops';
-
-const RETENTION_MS = SERVICE_RETENTION_MINUTES * MS_PER_MINUTE;
 
 /** No service runs this long, so tracking ends even if the server never confirms the arrival. */
 const MAX_TRACKING_MS = 24 * 60 * MS_PER_MINUTE;
@@ -28,7 +26,7 @@ export function getArrivalDeadline(
 ): number {
   if (service.mode !== 'train' || stop?.state !== 'upcoming' || !stop.arrival) return 0;
   const arrivalMs = Date.parse(stop.arrival.expectedAt ?? stop.arrival.scheduledAt);
-  return Math.max(arrivalMs, Date.parse(service.fetchedAt)) + RETENTION_MS;
+  return Math.max(arrivalMs, Date.parse(service.fetchedAt)) + SERVICE_RETENTION_MS;
 }
 
 /** The expiry rule for data that is not live. A live reply has its own `state`. */
@@ -38,6 +36,6 @@ export function isPastRetention(
   now: number,
 ): boolean {
   const finalArrival = service?.finalArrival ?? ride.finalArrivalAt;
-  if (finalArrival === null || now < Date.parse(finalArrival) + RETENTION_MS) return false;
+  if (finalArrival === null || now < Date.parse(finalArrival) + SERVICE_RETENTION_MS) return false;
   return !service || now >= getArrivalDeadline(service, findTerminus(service));
 }

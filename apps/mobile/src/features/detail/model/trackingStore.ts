@@ -30,13 +30,13 @@ export function startTracking(tracking: Omit<Tracking, 'trackedAtMs'>): void {
 
 /** Stores the tracked ride's platform from `service`, so that a later change can be marked. */
 export function recordPlatform(service: TrackedService): void {
-  const { rides, legIndex } = trackingStore.getState();
-  const ride = rides[legIndex];
+  const tracking = trackingStore.getState();
+  const ride = getTrackedRide(tracking);
   if (ride?.serviceId !== service.serviceId) return;
   const platformHistory = updateRide(ride, service)?.platformHistory;
   if (!platformHistory || platformHistory === ride.platformHistory) return;
   trackingStore.update({
-    rides: rides.map((other) => (other === ride ? { ...ride, platformHistory } : other)),
+    rides: tracking.rides.map((other) => (other === ride ? { ...ride, platformHistory } : other)),
   });
 }
 

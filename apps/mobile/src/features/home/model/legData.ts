@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE, SERVICE_RETENTION_MINUTES } from '@rightaway/shared';
+import { SERVICE_RETENTION_MS } from '@rightaway/shared';
 import type { LegStations } from '@/features/journeys';
 import { getRideKey, markRideStale, type Ride } from '@/features/trains';
 import type { FailureKind } from '@/services/railApi';
@@ -35,10 +35,7 @@ interface TrackedLeg {
 }
 
 function isStillRetained({ finalArrivalAt }: Ride, now: number): boolean {
-  return (
-    finalArrivalAt === null ||
-    Date.parse(finalArrivalAt) > now - SERVICE_RETENTION_MINUTES * MS_PER_MINUTE
-  );
+  return finalArrivalAt === null || Date.parse(finalArrivalAt) > now - SERVICE_RETENTION_MS;
 }
 
 /** A live board's copy matches the rows around it. Otherwise the newer copy wins. */
