@@ -16,9 +16,12 @@ test('a morning on which the first train loses time', async ({ launchApp }) => {
   const app = await launchApp({ trains: oxfordTrains, journeys: [journey] });
   const expectMargin = (label, color) =>
     expect(app.screen.getByText(label, { exact: true })).toHaveCSS('color', color);
-  async function delayFirstTrain(delayMinutes) {
+  // A margin can change before the boards arrive. The cache is stored only after all of them.
+  const waitForRefresh = (time) => app.waitForStoredCache(`"fetchedAt":"2027-01-12T${time}`);
+  async function delayFirstTrain(delayMinutes, refreshTime) {
     app.standIn.updateTrain('first', { delayMinutes, delayFrom: 'RDG' });
     await app.advanceMinutes(1);
+    await waitForRefresh(refreshTime);
   }
 
   await test.step('the margin stays green after the tracked train leaves and the window closes', async () => {
@@ -26,23 +29,24 @@ test('a morning on which the first train loses time', async ({ launchApp }) => {
     await app.trackTrain('08:05');
     await app.openPage('Home');
     await app.advanceMinutes(7);
+    await waitForRefresh('08:07');
     await expect(app.entries).toContainText(['Left 08:05']);
     await expectMargin('7 min to change', GREEN);
   });
 
   await test.step('it turns amber, with a fallback', async () => {
-    await delayFirstTrain(4);
+    await delayFirstTrain(4, '08:08');
     await expectMargin('3 min to change', AMBER);
     await expect(app.screen).toContainText('If missed: 08:30');
   });
 
   await test.step('it turns red', async () => {
-    await delayFirstTrain(9);
+    await delayFirstTrain(9, '08:09');
     await expectMargin('−2 min', RED);
   });
 
   await test.step('it drops out below minus five', async () => {
-    await delayFirstTrain(13);
+    await delayFirstTrain(13, '08:10');
     await expect(app.entries).toHaveText([/08:05.*5 min to change.*08:30/]);
   });
 

@@ -31,10 +31,10 @@ test('the page and the highlight follow the finger', async ({ launchApp, page })
   await app.expectPage('Home');
   const homeTab = await app.getTab('Home').boundingBox();
 
-  await startTouchDrag(page, { deltaX: -200, stepCount: 20 });
+  // On a loaded machine, part of a faster drag can be lost.
+  await startTouchDrag(page, { deltaX: -200, stepCount: 20, stepMs: 150 });
 
-  // The first few moves only decide that the drag is horizontal.
-  await expect.poll(() => getLeft(app.screen)).toBeLessThan(-60);
+  await expect.poll(() => getLeft(app.screen)).toBeLessThan(-160);
   const pageProgress = -(await getLeft(app.screen)) / 390;
   const highlightProgress =
     ((await getLeft(page.getByTestId('pager-highlight'))) - homeTab.x) / homeTab.width;
