@@ -47,6 +47,26 @@ describe('format version 1', () => {
     await store.load();
     expect(store.getState()).toEqual(version1Records[`rightaway/${name}`].data);
   });
+
+  test('a planner record that names its time `when` opens whole', async () => {
+    const { dateTime, ...rest } = version1Records['rightaway/planner'].data;
+    const record = { version: 1, data: { ...rest, when: dateTime } };
+    await AsyncStorage.setItem('rightaway/planner', JSON.stringify(record));
+
+    await plannerStore.load();
+
+    expect(plannerStore.getState()).toEqual({ ...rest, dateTime });
+  });
+
+  test('a tracking record without `trackedAtMs` opens whole', async () => {
+    const { data } = version1Records['rightaway/tracking'];
+    const record = { version: 1, data: { ...data, trackedAtMs: undefined } };
+    await AsyncStorage.setItem('rightaway/tracking', JSON.stringify(record));
+
+    await trackingStore.load();
+
+    expect(trackingStore.getState()).toEqual({ ...data, trackedAtMs: 0 });
+  });
 });
 
 test.each([

@@ -10,7 +10,7 @@ const trackingSchema = z.object({
   rides: rideSchema.array(),
   /** The index in `rides` of the service that Detail shows. */
   legIndex: z.int(),
-  trackedAtMs: z.number(),
+  trackedAtMs: z.number().default(0),
 });
 
 export type Tracking = z.infer<typeof trackingSchema>;
